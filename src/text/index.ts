@@ -1,0 +1,16 @@
+export { splitIntoBlocks } from './blocks';
+export { computeTextCounts, countCharactersWithSpaces, updateTextCounts } from './counts';
+export { detectTextDirection } from './direction';
+export { findEditedRange } from './editedRange';
+export { createExcerpt, createMatchExcerpt } from './excerpts';
+export { countGraphemes, truncateGraphemes } from './graphemes';
+export { normalizeLineBreaks, splitIntoLines } from './lines';
+export { computeTopPhrases } from './phrases';
+export { findRangeIndex, replaceRanges } from './ranges';
+export { findFirstMatch, findMatches } from './search';
+export { splitIntoSegments } from './segments';
+export { findLongestSentences } from './sentences';
+export { countWordOccurrences, findTermMatches } from './termMatches';
+export type * from './types';
+export { computeKeyWords, computeTopWords, computeWordFrequencies } from './wordFrequencies';
+export { findWordRanges } from './words';

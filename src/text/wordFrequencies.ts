@@ -1,0 +1,61 @@
+import { createCommonWordTest } from './commonWords';
+import { foldText } from './foldText';
+import type { TermCount, WordFrequencies } from './types';
+import { buildVocabulary, getSpelling, type Vocabulary, type VocabularyEntry } from './vocabulary';
+
+export const TOP_LIST_LENGTH = 10;
+
+/** Inserts `item` into the sorted `topItems`, which keeps at most `TOP_LIST_LENGTH` items. */
+function insertBounded<Item>(topItems: Item[], item: Item, compare: (a: Item, b: Item) => number) {
+  let index = topItems.length;
+  while (index > 0 && compare(item, topItems[index - 1] as Item) < 0) index--;
+  if (index >= TOP_LIST_LENGTH) return;
+  topItems.splice(index, 0, item);
+  if (topItems.length > TOP_LIST_LENGTH) topItems.pop();
+}
+
+/** The entries whose count reaches the top list, including every tie for its last row. */
+function selectFinalists(vocabulary: Vocabulary, isExcluded: (key: string) => boolean) {
+  const topCounts: number[] = [];
+  const candidates: VocabularyEntry[] = [];
+  let minCount = 0;
+  vocabulary.forEach((entry) => {
+    if (entry.count < minCount || isExcluded(entry.key)) return;
+    candidates.push(entry);
+    insertBounded(topCounts, entry.count, (a, b) => b - a);
+    minCount = topCounts[TOP_LIST_LENGTH - 1] ?? 0;
+  });
+  return candidates.filter((entry) => entry.count >= minCount);
+}
+
+function compareTermCounts(a: TermCount, b: TermCount): number {
+  return b.count - a.count || a.word.localeCompare(b.word);
+}
+
+/** Only finalists are collated, because `localeCompare` is a platform call on phones. */
+function rankFinalists(textSpelling: string, finalists: VocabularyEntry[]): TermCount[] {
+  const topWords: TermCount[] = [];
+  for (const entry of finalists) {
+    const termCount = { word: getSpelling(textSpelling, entry), count: entry.count };
+    insertBounded(topWords, termCount, compareTermCounts);
+  }
+  return topWords;
+}
+
+export function computeWordFrequencies(text: string): WordFrequencies {
+  const { key, spelling } = foldText(text);
+  const vocabulary = buildVocabulary(key);
+  const finalists = selectFinalists(vocabulary, () => false);
+  return { topWords: rankFinalists(spelling, finalists), uniqueWordCount: vocabulary.size };
+}
+
+export function computeTopWords(text: string): TermCount[] {
+  return computeWordFrequencies(text).topWords;
+}
+
+/** The top words without the common words of the text's language. */
+export function computeKeyWords(text: string): TermCount[] {
+  const { key, spelling } = foldText(text);
+  const vocabulary = buildVocabulary(key);
+  return rankFinalists(spelling, selectFinalists(vocabulary, createCommonWordTest(vocabulary)));
+}
