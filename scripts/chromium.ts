@@ -22,10 +22,14 @@ function joinPaths(directories: (string | undefined)[], relativePaths: string[])
 }
 
 function listCandidatePaths(): string[] {
-  const { PATH = '', LOCALAPPDATA, PROGRAMFILES } = process.env;
-  const windowsDirectories = [LOCALAPPDATA, PROGRAMFILES, process.env['PROGRAMFILES(X86)']];
+  const searchDirectories = process.env.PATH?.split(path.delimiter) ?? [];
+  const windowsDirectories = [
+    process.env.LOCALAPPDATA,
+    process.env.PROGRAMFILES,
+    process.env['PROGRAMFILES(X86)'],
+  ];
   return [
-    ...joinPaths(PATH.split(path.delimiter), COMMAND_NAMES),
+    ...joinPaths(searchDirectories, COMMAND_NAMES),
     ...MACOS_PATHS,
     ...joinPaths(windowsDirectories, WINDOWS_RELATIVE_PATHS),
   ];
