@@ -18,7 +18,7 @@ const headerSchema = z.object({
 /** Cards are validated one by one, so that an invalid card does not block the others. */
 const contentSchema = z.object({ cards: z.array(z.unknown()) });
 
-export type BackupFailure = 'notBackup' | 'damaged' | 'newerVersion';
+export type BackupFailure = 'notUtf8Text' | 'notBackup' | 'damaged' | 'newerVersion';
 
 export type BackupParseResult =
   { cards: Card[]; invalidCardCount: number } | { failure: BackupFailure };
@@ -36,8 +36,11 @@ export function serializeBackup(cards: readonly Card[], exportDate: Date): Uint8
 
 export function parseBackup(bytes: Uint8Array): BackupParseResult {
   const json = decodeUtf8(bytes);
-  const backup = json === undefined ? undefined : parseJson(json);
+  if (json === undefined) {
+    return { failure: 'notUtf8Text' };
+  }
 
+  const backup = parseJson(json);
   const header = headerSchema.safeParse(backup);
   if (!header.success) {
     return { failure: 'notBackup' };

@@ -2,14 +2,19 @@ import type { LengthTarget } from './lengthTarget';
 import { MAX_BODY_LENGTH } from './limits';
 
 /** Plain digits, or groups ending in three digits: 1500, 1,500, 1 500 and the Indian 1,00,000. */
-const WHOLE_NUMBER_PATTERN = /^(?:\d+|[1-9]\d{0,2}(?:[, ]\d{2,3})*[, ]\d{3})$/;
+const WHOLE_NUMBER_PATTERN = /^(?:\d+|[1-9]\d{0,2}(?:[,\s]\d{2,3})*[,\s]\d{3})$/;
 
-/** Arabic-Indic, Persian, Devanagari and Bengali digits, which localized number pads produce. */
-const LOCALIZED_DIGITS = '٠١٢٣٤٥٦٧٨٩' + '۰۱۲۳۴۵۶۷۸۹' + '०१२३४५६७८९' + '০১২৩৪৫৬৭৮৯';
+/** Full-width, Arabic-Indic, Persian, Devanagari and Bengali digits, from localized keyboards. */
+const LOCALIZED_DIGITS = [
+  '０１２３４５６７８９',
+  '٠١٢٣٤٥٦٧٨٩',
+  '۰۱۲۳۴۵۶۷۸۹',
+  '०१२३४५६७८९',
+  '০১২৩৪৫৬৭৮৯',
+].join('');
 
 function convertToAsciiDigits(input: string): string {
-  // NFKC converts full-width digits and commas, and no-break spaces.
-  return Array.from(input.normalize('NFKC'), (character) => {
+  return Array.from(input, (character) => {
     const digitIndex = LOCALIZED_DIGITS.indexOf(character);
     return digitIndex === -1 ? character : String(digitIndex % 10);
   }).join('');

@@ -26,6 +26,7 @@ function playFeedback(event: HapticEvent): Promise<void> {
 
 export const haptics: HapticsService = {
   trigger(event) {
-    playFeedback(event).catch(() => console.warn(`Haptic feedback is unavailable for ${event}`));
+    // Feedback is optional: Android 10 and earlier reject Confirm and Reject, for example.
+    playFeedback(event).catch(() => undefined);
   },
 };

@@ -5,18 +5,16 @@ const EXPORT_DIRECTORY_NAME = 'Export';
 /** expo-print and expo-document-picker write to the last two and never delete their files. */
 const TEMPORARY_DIRECTORY_NAMES = [EXPORT_DIRECTORY_NAME, 'Print', 'DocumentPicker'];
 
-export async function deleteTemporaryFiles(): Promise<void> {
-  for (const directoryName of TEMPORARY_DIRECTORY_NAMES) {
-    try {
-      const directory = new Directory(Paths.cache, directoryName);
-      if (directory.exists) {
-        directory.delete();
-      }
-    } catch {
-      // The error is not logged because its message can hold a file name, which is a card title.
-      console.warn(`Failed to delete the cache directory ${directoryName}`);
-    }
+async function deleteCacheDirectory(directoryName: string): Promise<void> {
+  const directory = new Directory(Paths.cache, directoryName);
+  if (directory.exists) {
+    directory.delete();
   }
+}
+
+/** A directory that cannot be deleted blocks neither the others nor the export that follows. */
+export async function deleteTemporaryFiles(): Promise<void> {
+  await Promise.allSettled(TEMPORARY_DIRECTORY_NAMES.map(deleteCacheDirectory));
 }
 
 /** Creates the export directory and returns a reference to a file in it, not yet written. */

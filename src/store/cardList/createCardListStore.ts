@@ -130,21 +130,23 @@ export function createCardListStore(
     });
   }
 
-  function changeCard(cardId: string, changes: Partial<Card>): Promise<void> {
+  async function changeCard(cardId: string, changes: Partial<Card>) {
+    await writeCard(cardId, changes);
+    setCards([{ ...getCard(cardId), ...changes }]);
+    updateSaveFailure();
+  }
+
+  function renameCard(cardId: string, input: string): Promise<void> {
     return enqueueWrite(async () => {
-      await writeCard(cardId, changes);
-      setCards([{ ...getCard(cardId), ...changes }]);
-      updateSaveFailure();
+      const title = titleSchema.parse(input);
+      if (title !== getCard(cardId).title) {
+        await changeCard(cardId, { title, updatedAt: new Date().toISOString() });
+      }
     });
   }
 
-  async function renameCard(cardId: string, title: string) {
-    const trimmedTitle = titleSchema.parse(title);
-    await changeCard(cardId, { title: trimmedTitle, updatedAt: new Date().toISOString() });
-  }
-
   function setCardTarget(cardId: string, target: Card['target']): Promise<void> {
-    return changeCard(cardId, { target });
+    return enqueueWrite(() => changeCard(cardId, { target }));
   }
 
   async function writeNewCard(content: CardContent): Promise<Card> {

@@ -15,6 +15,7 @@ const FAILURE_TITLE = "Couldn't restore";
 
 const FAILURE_CAUSES: Record<BackupFailure | 'tooLarge', string> = {
   tooLarge: `is larger than ${MAX_BACKUP_SIZE_LABEL}, the most a backup can hold.`,
+  notUtf8Text: "isn't UTF-8 text. Choose an unedited file made by “Back up all cards”.",
   notBackup: "isn't an Inktally backup, or is damaged. Choose a file made by “Back up all cards”.",
   damaged: 'is damaged. Try another backup.',
   newerVersion: 'was made by a newer version of Inktally. Update the app, then try again.',
