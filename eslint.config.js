@@ -9,12 +9,14 @@ const TEST_FILES = ['**/__tests__/**'];
 
 /** Each directory of src/, with the other directories of src/ that it may import. */
 const ALLOWED_IMPORTS_BY_LAYER = {
-  features: ['design', 'store', 'services', 'cards', 'text'],
-  design: ['text'],
-  store: ['services', 'cards', 'text'],
-  services: ['cards', 'text'],
+  features: ['shared', 'design', 'store', 'services', 'cards', 'text', 'utilities'],
+  shared: ['design', 'store', 'services', 'cards', 'text', 'utilities'],
+  design: ['text', 'utilities'],
+  store: ['services', 'cards', 'text', 'utilities'],
+  services: ['cards', 'text', 'utilities'],
   cards: ['text'],
   text: [],
+  utilities: [],
 };
 
 const featureNames = readdirSync(path.join(__dirname, 'src/features'));
