@@ -1,0 +1,46 @@
+import { use } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+
+import { ThemedText } from '../components/ThemedText';
+import { CheckCircleIcon, InfoIcon, WarningCircleIcon } from '../icons';
+import { iconSizes, radii, spacing, useDesignTheme } from '../theme';
+import { CurrentToastContext } from './ToastProvider';
+
+const toneIcons = { success: CheckCircleIcon, info: InfoIcon, error: WarningCircleIcon };
+
+/** Draws the current toast. `ToastProvider` announces it and times it. */
+export function Toast({ bottomOffset }: { bottomOffset: number }) {
+  const toast = use(CurrentToastContext);
+  const { colors, shadows } = useDesignTheme();
+  if (!toast) return null;
+  const ToneIcon = toneIcons[toast.tone];
+
+  return (
+    <Snackbar
+      visible
+      duration={Infinity}
+      elevation={0}
+      accessibilityLiveRegion="none"
+      wrapperStyle={[styles.wrapper, { paddingBottom: bottomOffset }]}
+      style={[styles.pill, { boxShadow: shadows.overlay }]}
+      contentStyle={styles.content}
+      onDismiss={() => undefined}
+    >
+      <View style={styles.row}>
+        <ToneIcon size={iconSizes.field} weight="fill" color={colors.inverseOnSurface} />
+        <ThemedText variant="toast" color="inverseOnSurface" style={styles.message}>
+          {toast.message}
+        </ThemedText>
+      </View>
+    </Snackbar>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapper: { alignItems: 'center', pointerEvents: 'none' },
+  pill: { minHeight: 0, maxWidth: '90%', margin: spacing.md, borderRadius: radii.xxl },
+  content: { flexGrow: 0, flexShrink: 1, flexBasis: 'auto', marginVertical: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  message: { flexShrink: 1 },
+});
