@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+
+import { MIN_TOUCH_TARGET_SIZE, spacing } from '@/design';
+import { useCardCounts } from '@/store/counts/useCardCounts';
+import { useEditor } from '@/store/editor/EditorStoreContext';
+
+import { useOpenCardField } from '../hooks/useOpenCardField';
+import { useSelectionCounts } from '../hooks/useSelectionCounts';
+import { CountRow } from './CountRow';
+import { TargetBar } from './TargetBar';
+import { TargetDialog } from './TargetDialog';
+
+/** Not a live region: a screen reader reads the counts on request, not on each keystroke. */
+export function CountStrip() {
+  const cardId = useEditor((state) => state.cardId);
+  const text = useEditor((state) => state.text);
+  const cardCounts = useCardCounts(cardId, text);
+  const selectionCounts = useSelectionCounts();
+  const target = useOpenCardField('target');
+  const [isEditingTarget, setIsEditingTarget] = useState(false);
+
+  return (
+    <>
+      <Pressable
+        testID="count-strip"
+        role="button"
+        accessibilityHint="Sets a length target"
+        style={({ pressed }) => [styles.strip, pressed && styles.pressedStrip]}
+        onPress={() => setIsEditingTarget(true)}
+      >
+        <CountRow counts={selectionCounts ?? cardCounts} isSelection={!!selectionCounts} />
+        {target && <TargetBar target={target} counts={cardCounts} />}
+      </Pressable>
+      {isEditingTarget && <TargetDialog onClose={() => setIsEditingTarget(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    justifyContent: 'center',
+    gap: spacing.xs,
+    minHeight: MIN_TOUCH_TARGET_SIZE,
+    paddingHorizontal: spacing.xl,
+    paddingBottom: spacing.sm,
+  },
+  pressedStrip: { opacity: 0.6 },
+});
