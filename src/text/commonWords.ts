@@ -26,8 +26,8 @@ const LANGUAGES = [
   { list: dutch, additions: '' },
 ];
 
-/** A lone Latin letter (an initial, a list label) or a number says nothing in any language. */
-const UNINFORMATIVE_WORD = /^(?:[a-z]|\d+)$/;
+/** Numbers count as common in every language, or a numbered list would supply the key words. */
+const NUMBER = /^\d+$/;
 
 let cachedWordSets: Set<string>[] | undefined;
 
@@ -59,7 +59,7 @@ function detectCommonWords(vocabulary: Vocabulary): Set<string> {
 /** Returns a predicate on folded words, for the language of the text that `vocabulary` counts. */
 export function createCommonWordTest(vocabulary: Vocabulary): (key: string) => boolean {
   const commonWords = detectCommonWords(vocabulary);
-  const isListed = (key: string) => commonWords.has(key) || UNINFORMATIVE_WORD.test(key);
+  const isListed = (key: string) => commonWords.has(key) || NUMBER.test(key);
   // An elision such as "qu'il" is common when all of its parts are.
   return (key) => isListed(key) || (key.includes("'") && key.split("'").every(isListed));
 }

@@ -6,6 +6,9 @@ import type { TextCounts } from './types';
 
 const { WORD_START, EXTENDS_CLUSTER, NEEDS_SEGMENTER } = CharacterFlag;
 
+/** Bounds the search in text without letters, which is recounted whole. */
+const MAX_ANCHOR_DISTANCE = 2000;
+
 /** True for the one cluster that spans whitespace: a prepended sign, a space and a mark. */
 function continuesPreviousRun(text: string, start: number): boolean {
   if (start < 2 || !hasFlagAt(text, start, EXTENDS_CLUSTER | NEEDS_SEGMENTER)) return false;
@@ -37,6 +40,16 @@ function isAnchor(text: string, index: number): boolean {
   return (flags & (WORD_START | EXTENDS_CLUSTER | NEEDS_SEGMENTER)) === WORD_START;
 }
 
+/** The nearest anchor or end of the text from `index` in the direction of `step`, if it is near. */
+function findAnchor(text: string, index: number, step: 1 | -1): number | undefined {
+  for (let distance = 0; distance < MAX_ANCHOR_DISTANCE; distance++) {
+    const candidate = index + distance * step;
+    if (candidate < 0) return 0;
+    if (candidate >= text.length || isAnchor(text, candidate)) return candidate;
+  }
+  return undefined;
+}
+
 /** The counts of `nextText`, from a recount of only the edited range and an anchor on each side. */
 export function updateTextCounts(
   previousCounts: TextCounts,
@@ -44,13 +57,12 @@ export function updateTextCounts(
   nextText: string,
 ): TextCounts {
   const edit = findEditedRange(previousText, nextText);
-  let start = Math.max(0, findPreviousCodePoint(nextText, edit.start));
-  while (start > 0 && !isAnchor(nextText, start)) start--;
-  let anchorIndex = edit.nextEnd;
-  while (anchorIndex < nextText.length && !isAnchor(nextText, anchorIndex)) anchorIndex++;
-  // Two code units cover the anchor even when it is a surrogate pair.
-  const contextLength = anchorIndex + 2 - edit.nextEnd;
+  const start = findAnchor(nextText, edit.start - 1, -1);
+  const endAnchor = findAnchor(nextText, edit.nextEnd, 1);
+  if (start === undefined || endAnchor === undefined) return computeTextCounts(nextText);
 
+  // Two code units cover the anchor even when it is a surrogate pair.
+  const contextLength = endAnchor + 2 - edit.nextEnd;
   const removedText = previousText.slice(start, edit.previousEnd + contextLength);
   const addedText = nextText.slice(start, edit.nextEnd + contextLength);
   if (removedText.length + addedText.length >= nextText.length) return computeTextCounts(nextText);

@@ -1,3 +1,5 @@
+import { collectGraphemes } from 'unicode-segmenter/grapheme';
+
 import { CharacterFlag, skipFlagged } from './characterFlags';
 import { countGraphemes, expandToClusters, findClusterAt, truncateGraphemes } from './graphemes';
 import type { MatchExcerpt, TextRange } from './types';
@@ -6,6 +8,8 @@ import { findWordRanges } from './words';
 const ELLIPSIS = '…';
 const MATCH_EXCERPT_LENGTH = 80;
 const LEADING_CONTEXT_LENGTH = 25;
+/** Code units that hold the leading context when a grapheme averages up to four. */
+const CONTEXT_WINDOW_LENGTH = 4 * LEADING_CONTEXT_LENGTH;
 
 function collapseWhitespace(text: string): string {
   return text.replace(/\p{White_Space}+/gu, ' ');
@@ -31,10 +35,9 @@ export function createExcerpt(text: string, maxGraphemeCount: number): string {
 
 /** A word start shortly before `matchStart`, or a cluster boundary in text without word breaks. */
 function findContextStart(text: string, matchStart: number): number {
-  let start = matchStart;
-  for (let count = 0; count < LEADING_CONTEXT_LENGTH && start > 0; count++) {
-    start = findClusterAt(text, start - 1).start;
-  }
+  const windowStart = findClusterAt(text, Math.max(0, matchStart - CONTEXT_WINDOW_LENGTH)).start;
+  const context = collectGraphemes(text.slice(windowStart, matchStart));
+  const start = matchStart - context.slice(-LEADING_CONTEXT_LENGTH).join('').length;
   if (start === 0) return 0;
   // A word at offset 0 may have started before the context.
   const word = findWordRanges(text.slice(start, matchStart + 1)).find((range) => range.start > 0);

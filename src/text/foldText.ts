@@ -21,7 +21,8 @@ function convertToLowerCase(text: string): string {
 
 /** A decomposed `İ` reaches this function as `i` with a combining dot. */
 function composeAccents(lowerCase: string): string {
-  return lowerCase.replaceAll('i\u0307', 'i').normalize('NFC');
+  const hasDottedI = lowerCase.includes('i\u0307');
+  return (hasDottedI ? lowerCase.replace(/i\u0307+/g, 'i') : lowerCase).normalize('NFC');
 }
 
 /** The one definition of equality for search, frequency and lookup. */
@@ -32,12 +33,14 @@ export function foldText(text: string): FoldedText {
   return { lowerCase, spelling, key };
 }
 
-function findComposedClusters({ lowerCase, spelling }: FoldedText): ComposedCluster[] {
+/** The composed clusters that start before the folded offset `end`. */
+function findComposedClusters({ lowerCase, spelling }: FoldedText, end: number): ComposedCluster[] {
   const clusters: ComposedCluster[] = [];
   const composedLengths = new Map<string, number>();
   let shift = 0;
   let knownBoundary = 0;
-  for (let index = 0; index < lowerCase.length; index++) {
+  // The unit at `end` is compared too: it may be a dropped dot of the range's last letter.
+  for (let index = 0; index + shift <= end && index < lowerCase.length; index++) {
     if (lowerCase.charCodeAt(index) === spelling.charCodeAt(index + shift)) continue;
 
     const original = findClusterAt(lowerCase, index, knownBoundary);
@@ -66,9 +69,10 @@ function findOriginalRange(clusters: ComposedCluster[], index: number): TextRang
 
 /** Converts sorted ranges of `folded.key` to non-overlapping ranges of the original text. */
 export function mapToOriginalRanges(folded: FoldedText, ranges: TextRange[]): TextRange[] {
-  if (ranges.length === 0 || folded.spelling === folded.lowerCase) return ranges;
+  const lastRange = ranges[ranges.length - 1];
+  if (!lastRange || folded.spelling === folded.lowerCase) return ranges;
 
-  const clusters = findComposedClusters(folded);
+  const clusters = findComposedClusters(folded, lastRange.end);
   const originalRanges: TextRange[] = [];
   let previousEnd = 0;
   for (const range of ranges) {

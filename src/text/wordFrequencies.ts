@@ -4,6 +4,8 @@ import type { TermCount, WordFrequencies } from './types';
 import { buildVocabulary, getSpelling, type Vocabulary, type VocabularyEntry } from './vocabulary';
 
 export const TOP_LIST_LENGTH = 10;
+const MAX_COLLATED_TIE_COUNT = 100;
+const ACCENTS = /[\u0300-\u036f]/g;
 
 /** Inserts `item` into the sorted `topItems`, which keeps at most `TOP_LIST_LENGTH` items. */
 function insertBounded<Item>(topItems: Item[], item: Item, compare: (a: Item, b: Item) => number) {
@@ -14,7 +16,16 @@ function insertBounded<Item>(topItems: Item[], item: Item, compare: (a: Item, b:
   if (topItems.length > TOP_LIST_LENGTH) topItems.pop();
 }
 
-/** The entries whose count reaches the top list, including every tie for its last row. */
+/** Narrows a large tie to the words that come first by their letters without accents. */
+function narrowTie(entries: VocabularyEntry[]): VocabularyEntry[] {
+  if (entries.length <= MAX_COLLATED_TIE_COUNT) return entries;
+  const joinedKeys = entries.map((entry) => entry.key).join(' ');
+  const sortKeys = joinedKeys.normalize('NFD').replace(ACCENTS, '').split(' ');
+  const lastSortKey = [...sortKeys].sort()[MAX_COLLATED_TIE_COUNT - 1] ?? '';
+  return entries.filter((_, index) => (sortKeys[index] ?? '') <= lastSortKey);
+}
+
+/** The entries whose count reaches the top list, including those that tie for its last row. */
 function selectFinalists(vocabulary: Vocabulary, isExcluded: (key: string) => boolean) {
   const topCounts: number[] = [];
   const candidates: VocabularyEntry[] = [];
@@ -22,10 +33,14 @@ function selectFinalists(vocabulary: Vocabulary, isExcluded: (key: string) => bo
   vocabulary.forEach((entry) => {
     if (entry.count < minCount || isExcluded(entry.key)) return;
     candidates.push(entry);
+    if (entry.count === minCount) return;
     insertBounded(topCounts, entry.count, (a, b) => b - a);
     minCount = topCounts[TOP_LIST_LENGTH - 1] ?? 0;
   });
-  return candidates.filter((entry) => entry.count >= minCount);
+  return [
+    ...candidates.filter((entry) => entry.count > minCount),
+    ...narrowTie(candidates.filter((entry) => entry.count === minCount)),
+  ];
 }
 
 function compareTermCounts(a: TermCount, b: TermCount): number {

@@ -1,0 +1,6 @@
+module.exports = {
+  rootDir: '../..',
+  testEnvironment: 'node',
+  testMatch: ['<rootDir>/test/reference/*.test.ts'],
+  transformIgnorePatterns: ['/node_modules/(?!expo/virtual)'],
+};
