@@ -147,8 +147,17 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['**/*.config.js', 'plugins/*.js'],
+    files: ['**/*.config.js'],
     languageOptions: { sourceType: 'commonjs', globals: { __dirname: 'readonly' } },
+  },
+  {
+    files: [...TEST_FILES, 'test/**'],
+    rules: {
+      // A jest.mock factory cannot use an import statement.
+      '@typescript-eslint/no-require-imports': 'off',
+      // fast-check documents its default export as the namespace to use.
+      'import/no-named-as-default-member': 'off',
+    },
   },
   {
     files: APPLICATION_FILES,

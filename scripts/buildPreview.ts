@@ -1,11 +1,10 @@
 import { runExpo } from './expoCli';
 import { previewOutputDirectory, previewProjectRoot } from './previewSettings';
 
-runExpo([
+runExpo(previewProjectRoot, [
   'export',
   '--platform',
   'web',
   '--output-dir',
   previewOutputDirectory,
-  previewProjectRoot,
 ]);

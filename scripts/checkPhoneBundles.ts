@@ -30,7 +30,7 @@ function readBundle(relativePath: string): PhoneBundle {
   };
 }
 
-runExpo([
+runExpo(repositoryRoot, [
   'export',
   ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
   ...(canCompileBytecode ? [] : ['--no-bytecode']),

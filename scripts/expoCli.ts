@@ -12,10 +12,10 @@ export const expoEnvironment: NodeJS.ProcessEnv = {
   EXPO_NO_TELEMETRY: '1',
 };
 
-/** Runs the Expo CLI to completion. Throws if its exit code is not 0. */
-export function runExpo(cliArguments: string[]): void {
+/** Runs the Expo CLI in `projectRoot` to completion. Throws if its exit code is not 0. */
+export function runExpo(projectRoot: string, cliArguments: string[]): void {
   execFileSync(process.execPath, [expoCliPath, ...cliArguments], {
-    cwd: repositoryRoot,
+    cwd: projectRoot,
     env: expoEnvironment,
     stdio: 'inherit',
   });
