@@ -72,7 +72,8 @@ export function mapToOriginalRanges(folded: FoldedText, ranges: TextRange[]): Te
   const lastRange = ranges[ranges.length - 1];
   if (!lastRange || folded.spelling === folded.lowerCase) return ranges;
 
-  const clusters = findComposedClusters(folded, lastRange.end);
+  const lastCluster = findClusterAt(folded.spelling, lastRange.end - 1);
+  const clusters = findComposedClusters(folded, lastCluster.end);
   const originalRanges: TextRange[] = [];
   let previousEnd = 0;
   for (const range of ranges) {

@@ -7,13 +7,22 @@ export const TOP_LIST_LENGTH = 10;
 const MAX_COLLATED_TIE_COUNT = 100;
 const ACCENTS = /[\u0300-\u036f]/g;
 
-/** Inserts `item` into the sorted `topItems`, which keeps at most `TOP_LIST_LENGTH` items. */
-function insertBounded<Item>(topItems: Item[], item: Item, compare: (a: Item, b: Item) => number) {
+/** Inserts `item` into the sorted `topItems`, which keeps at most `maxLength` items. */
+function insertBounded<Item>(
+  topItems: Item[],
+  item: Item,
+  compare: (a: Item, b: Item) => number,
+  maxLength = TOP_LIST_LENGTH,
+) {
   let index = topItems.length;
   while (index > 0 && compare(item, topItems[index - 1] as Item) < 0) index--;
-  if (index >= TOP_LIST_LENGTH) return;
+  if (index >= maxLength) return;
   topItems.splice(index, 0, item);
-  if (topItems.length > TOP_LIST_LENGTH) topItems.pop();
+  if (topItems.length > maxLength) topItems.pop();
+}
+
+function compareCodeUnits(a: string, b: string): number {
+  return a < b ? -1 : Number(a > b);
 }
 
 /** Narrows a large tie to the words that come first by their letters without accents. */
@@ -21,7 +30,11 @@ function narrowTie(entries: VocabularyEntry[]): VocabularyEntry[] {
   if (entries.length <= MAX_COLLATED_TIE_COUNT) return entries;
   const joinedKeys = entries.map((entry) => entry.key).join(' ');
   const sortKeys = joinedKeys.normalize('NFD').replace(ACCENTS, '').split(' ');
-  const lastSortKey = [...sortKeys].sort()[MAX_COLLATED_TIE_COUNT - 1] ?? '';
+  const firstSortKeys: string[] = [];
+  sortKeys.forEach((key) =>
+    insertBounded(firstSortKeys, key, compareCodeUnits, MAX_COLLATED_TIE_COUNT),
+  );
+  const lastSortKey = firstSortKeys.pop() ?? '';
   return entries.filter((_, index) => (sortKeys[index] ?? '') <= lastSortKey);
 }
 

@@ -52,6 +52,11 @@ test.each(MATCH_CASES)('findFirstMatch handles $name', ({ text, query, expected 
   expect(findFirstMatch(text, query)).toEqual(expected[0]);
 });
 
+test('findFirstMatch equals the first of all matches when marks are reordered after it', () => {
+  const text = 'q\u0334\u0307\u0323 q';
+  expect(findFirstMatch(text, 'q')).toEqual(findMatches(text, 'q')[0]);
+});
+
 describe('replaceRanges', () => {
   test.each([
     ['every range', 'cat Cat concat', 'dog', 'dog dog condog'],
