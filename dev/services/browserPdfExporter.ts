@@ -13,7 +13,8 @@ function loadPrintFrame(html: string): Promise<HTMLIFrameElement> {
   frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden';
 
   return new Promise((resolve) => {
-    frame.addEventListener('load', () => resolve(frame));
+    // Chromium defers a print() made during the load event, so the caller resumes after it.
+    frame.addEventListener('load', () => setTimeout(() => resolve(frame)));
     document.body.append(frame);
   });
 }

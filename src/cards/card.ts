@@ -8,12 +8,18 @@ import { titleSchema } from './title';
 /** An id appears in storage keys and routes, so it is restricted to URL-safe characters. */
 const CARD_ID_PATTERN = /^[\w-]{1,64}$/;
 
+/** zod's datetime() compiles a regular expression on every call, which slows down start-up. */
+const timestampSchema = z
+  .string()
+  .regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(?:\.\d+)?Z$/)
+  .refine((timestamp) => !Number.isNaN(Date.parse(timestamp)));
+
 export const cardSchema = z.object({
   id: z.string().regex(CARD_ID_PATTERN),
   title: titleSchema,
   body: z.string().max(MAX_BODY_LENGTH),
-  createdAt: z.string().datetime(),
-  updatedAt: z.string().datetime(),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
   target: lengthTargetSchema.optional(),
 });
 

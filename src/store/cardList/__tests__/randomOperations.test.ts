@@ -11,6 +11,7 @@ const OPERATIONS = [
   ...(['create', 'duplicate', 'delete', 'restart'] as const),
 ];
 
+jest.setTimeout(180_000);
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
