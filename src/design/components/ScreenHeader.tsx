@@ -16,7 +16,12 @@ type ScreenHeaderProps = {
 
 export function ScreenHeader({ title, titleAction, onBack, children }: ScreenHeaderProps) {
   const titleText = (
-    <ThemedText role={titleAction ? undefined : 'heading'} variant="sectionTitle" numberOfLines={1}>
+    <ThemedText
+      role={titleAction ? undefined : 'heading'}
+      variant="sectionTitle"
+      numberOfLines={1}
+      style={styles.titleText}
+    >
       {title}
     </ThemedText>
   );
@@ -53,7 +58,7 @@ const styles = StyleSheet.create({
     flex: 1,
     minHeight: MIN_TOUCH_TARGET_SIZE,
     justifyContent: 'center',
-    alignItems: 'stretch',
   },
+  titleText: { textAlign: 'left' },
   pressedTitle: { opacity: 0.6 },
 });

@@ -1,16 +1,18 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Menu } from 'react-native-paper';
 
 import type { Icon } from '../icons';
-import { iconSizes, radii, spacing, typography, useDesignTheme } from '../theme';
+import { iconSizes, MAX_COLUMN_WIDTH, radii, spacing, typography, useDesignTheme } from '../theme';
 import { useOverlayRegistration } from './OverlayProvider';
+
+const MENU_WIDTH = 208;
 
 export type Point = { x: number; y: number };
 
 export type MenuItem = { label: string; icon: Icon; isDestructive?: boolean; onPress: () => void };
 
 export type PopupMenuProps = {
-  /** Window coordinates of the menu's corner. */
+  /** Window coordinates of the menu's top left corner. The menu shifts to stay on screen. */
   anchor: Point;
   items: MenuItem[];
   onDismiss: () => void;
@@ -19,18 +21,26 @@ export type PopupMenuProps = {
 /** An open menu. Mount it only while it is shown: Paper ignores a reopening within 250 ms. */
 export function PopupMenu({ anchor, items, onDismiss }: PopupMenuProps) {
   const { colors, shadows } = useDesignTheme();
+  const { width, fontScale } = useWindowDimensions();
   useOverlayRegistration();
+
+  // Paper flips a menu that overflows on the right, even if it then overflows on the left.
+  const menuWidth = Math.min(MENU_WIDTH * Math.max(fontScale, 1), width - 2 * spacing.md);
+  const maxX = Math.min(width, (width + MAX_COLUMN_WIDTH) / 2) - menuWidth - spacing.md;
 
   return (
     <Menu
       visible
-      anchor={anchor}
+      anchor={{ x: Math.min(anchor.x, maxX), y: anchor.y }}
       // The app is edge-to-edge, so window coordinates already include the status bar.
       statusBarHeight={0}
       mode="flat"
       elevation={1}
       keyboardShouldPersistTaps="handled"
-      contentStyle={[styles.menu, { borderColor: colors.outline, boxShadow: shadows.overlay }]}
+      contentStyle={[
+        styles.menu,
+        { width: menuWidth, borderColor: colors.outline, boxShadow: shadows.overlay },
+      ]}
       onDismiss={onDismiss}
     >
       <View role="menu">
@@ -45,6 +55,7 @@ export function PopupMenu({ anchor, items, onDismiss }: PopupMenuProps) {
               titleMaxFontSizeMultiplier={0}
               style={styles.item}
               containerStyle={styles.itemContent}
+              contentStyle={styles.itemLabel}
               titleStyle={[typography.body, { color }]}
               onPress={() => {
                 onDismiss();
@@ -60,6 +71,7 @@ export function PopupMenu({ anchor, items, onDismiss }: PopupMenuProps) {
 
 const styles = StyleSheet.create({
   menu: { borderRadius: radii.lg, borderWidth: 1 },
-  item: { minWidth: 208, paddingHorizontal: spacing.lg },
+  item: { maxWidth: '100%', paddingHorizontal: spacing.lg },
+  itemLabel: { flex: 1, maxWidth: '100%' },
   itemContent: { alignItems: 'center' },
 });

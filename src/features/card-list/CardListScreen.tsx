@@ -30,7 +30,7 @@ function describeCardCount(cardCount: number, matchCount: number | undefined): s
 export function CardListScreen() {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const isLoaded = useCardList((state) => state.loadStatus === 'loaded');
+  const loadStatus = useCardList((state) => state.loadStatus);
   const cards = useSortedCards();
   const [query, setQuery] = useState('');
   const entries = useCardSearch(cards, query);
@@ -63,7 +63,7 @@ export function CardListScreen() {
         ListHeaderComponent={
           <CardListHeader
             subtitle={subtitle}
-            isSearchVisible={cards.length > 0 || hasQuery}
+            isSearchVisible={cards.length > 0 || hasQuery || loadStatus === 'loading'}
             query={query}
             onChangeQuery={setQuery}
           />
@@ -78,7 +78,7 @@ export function CardListScreen() {
           </View>
         }
       />
-      {isLoaded && <AddCardButton onPress={() => setIsCreatingCard(true)} />}
+      {loadStatus === 'loaded' && <AddCardButton onPress={() => setIsCreatingCard(true)} />}
       {isCreatingCard && <NewCardDialog onClose={() => setIsCreatingCard(false)} />}
       {overlayElement}
     </Screen>

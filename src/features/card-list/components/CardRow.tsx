@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { Keyboard, Pressable } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -21,11 +21,16 @@ type CardRowProps = CardListEntry & {
 
 export const CardRow = memo(function CardRow({ onOpenMenu, onAction, ...summary }: CardRowProps) {
   const { card, bodyMatch } = summary;
+  // The release that ends a long press must not also open the card.
+  const [wasLongPressed, setWasLongPressed] = useState(false);
   const longPress = Gesture.LongPress()
     .withTestId(`long-press-${card.id}`)
     .minDuration(LONG_PRESS_DURATION_MS)
     .runOnJS(true)
-    .onStart((event) => onOpenMenu(card, { x: event.absoluteX, y: event.absoluteY }));
+    .onStart((event) => {
+      setWasLongPressed(true);
+      onOpenMenu(card, { x: event.absoluteX, y: event.absoluteY });
+    });
 
   return (
     <GestureDetector gesture={longPress} touchAction="pan-y">
@@ -37,7 +42,9 @@ export const CardRow = memo(function CardRow({ onOpenMenu, onAction, ...summary 
           const action = cardActions.find(({ name }) => name === nativeEvent.actionName);
           if (action) onAction(card, action.name);
         }}
+        onPressIn={() => setWasLongPressed(false)}
         onPress={() => {
+          if (wasLongPressed) return;
           Keyboard.dismiss();
           openCard(card.id, bodyMatch);
         }}

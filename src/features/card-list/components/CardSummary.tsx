@@ -32,7 +32,7 @@ export const CardSummary = memo(function CardSummary({
       <View style={styles.heading}>
         <IconTile icon={FileTextIcon} size="card" />
         <View style={styles.headingText}>
-          <ThemedText variant="rowTitle" numberOfLines={2}>
+          <ThemedText variant="rowTitle" numberOfLines={2} style={styles.title}>
             <MatchedText text={card.title} match={titleMatch} />
           </ThemedText>
           <ThemedText variant="metadata" color="onSurfaceVariant">
@@ -51,4 +51,5 @@ export const CardSummary = memo(function CardSummary({
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   headingText: { flex: 1 },
+  title: { textAlign: 'left' },
 });

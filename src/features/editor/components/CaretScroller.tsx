@@ -1,28 +1,13 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useState, type RefObject } from 'react';
+import { useEffect, useState, type RefObject } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/design';
 import { useEditor } from '@/store/editor/EditorStoreContext';
 import { findRangeIndex, type TextRange } from '@/text';
 
+import { scrollLineIntoView, type LinePosition } from '../scrollLineIntoView';
 import { BlockText } from './BlockText';
-
-// A line counts as visible when its bottom edge is at least this far below the viewport's top.
-const MIN_VISIBLE_OFFSET = 40;
-// Where in the viewport a line that was not visible is placed.
-const TARGET_VIEWPORT_FRACTION = 0.4;
-
-function scrollLineIntoView(list: FlashListRef<TextRange>, blockIndex: number, lineBottom: number) {
-  const viewportHeight = list.getWindowSize().height;
-  const blockTop = list.getFirstItemOffset() + (list.getLayout(blockIndex)?.y ?? 0);
-  const offsetInViewport = blockTop + lineBottom - list.getAbsoluteLastScrollOffset();
-  if (offsetInViewport >= MIN_VISIBLE_OFFSET && offsetInViewport <= viewportHeight) return;
-  void list.scrollToIndex({
-    index: blockIndex,
-    viewOffset: lineBottom - viewportHeight * TARGET_VIEWPORT_FRACTION,
-  });
-}
 
 type CaretScrollerProps = {
   listRef: RefObject<FlashListRef<TextRange> | null>;
@@ -42,6 +27,11 @@ export function CaretScroller({ listRef, text, blocks }: CaretScrollerProps) {
   const [measurement, setMeasurement] = useState({ request, key: 0 });
   if (measurement.request !== request) setMeasurement({ request, key: measurement.key + 1 });
 
+  const [line, setLine] = useState<LinePosition>();
+  useEffect(() => {
+    if (line && listRef.current) return scrollLineIntoView(listRef.current, line);
+  }, [line, listRef]);
+
   const blockIndex = findRangeIndex(blocks, caretOffset - 1);
   const block = blocks[blockIndex];
   if (!request || !block) return null;
@@ -54,10 +44,7 @@ export function CaretScroller({ listRef, text, blocks }: CaretScrollerProps) {
       key={measurement.key}
       testID="caret-measurement"
       style={styles.measurement}
-      onLayout={(event) => {
-        if (!listRef.current) return;
-        scrollLineIntoView(listRef.current, blockIndex, event.nativeEvent.layout.height);
-      }}
+      onLayout={(event) => setLine({ blockIndex, bottom: event.nativeEvent.layout.height })}
     >
       {text.slice(block.start, caretOffset) + wordRemainder || ' '}
     </BlockText>

@@ -2,13 +2,7 @@ import { useState } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import {
-  HEADER_HEIGHT,
-  IconAction,
-  MAX_COLUMN_WIDTH,
-  ProgressDialog,
-  type MenuItem,
-} from '@/design';
+import { HEADER_HEIGHT, IconAction, ProgressDialog, type MenuItem } from '@/design';
 import {
   ChartBarIcon,
   CopyIcon,
@@ -29,7 +23,6 @@ export function OverflowMenu({ cardId, title }: { cardId: string; title: string 
   const actions = useExportActions(title);
   const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const columnEnd = Math.min(width, (width + MAX_COLUMN_WIDTH) / 2);
 
   const items: MenuItem[] = [
     { label: 'Copy', icon: CopyIcon, onPress: actions.copyText },
@@ -61,7 +54,7 @@ export function OverflowMenu({ cardId, title }: { cardId: string; title: string 
       />
       {overlay === 'menu' && (
         <ActionMenu
-          anchor={{ x: columnEnd, y: insets.top + HEADER_HEIGHT }}
+          anchor={{ x: width, y: insets.top + HEADER_HEIGHT }}
           items={items}
           onDismiss={closeOverlay}
         />

@@ -26,7 +26,7 @@ const kindChoices: Choice<LengthTarget['kind']>[] = [
 const unitChoices: Choice<LengthTarget['unit']>[] = [
   { value: 'words', label: 'Words' },
   { value: 'letters', label: 'Letters' },
-  { value: 'characters', label: 'Characters with spaces' },
+  { value: 'characters', label: 'Characters' },
 ];
 
 export function TargetDialog({ onClose }: { onClose: () => void }) {
@@ -61,7 +61,7 @@ function TargetForm({ currentTarget, onSave, onClose }: TargetFormProps) {
   }
 
   function saveInput() {
-    const result = parseTargetAmount(input);
+    const result = parseTargetAmount(input, unit);
     if ('errorMessage' in result) setErrorMessage(result.errorMessage);
     else submitTarget({ kind, unit, amount: result.amount });
   }
@@ -71,25 +71,26 @@ function TargetForm({ currentTarget, onSave, onClose }: TargetFormProps) {
       <ThemedText role="heading" variant="dialogTitle">
         Length target
       </ThemedText>
-      <ChoiceChips label="Kind" choices={kindChoices} selectedValue={kind} onSelect={setKind} />
       <View>
-        <FormField
-          label="Amount"
-          value={input}
-          placeholder="1,500"
-          errorMessage={errorMessage}
-          autoFocus={!currentTarget}
-          inputMode="numeric"
-          enterKeyHint="done"
-          submitBehavior="submit"
-          onChangeText={(nextInput) => {
-            setInput(nextInput);
-            setErrorMessage(undefined);
-          }}
-          onSubmitEditing={saveInput}
-        />
+        <ChoiceChips label="Kind" choices={kindChoices} selectedValue={kind} onSelect={setKind} />
         <ChoiceChips label="Unit" choices={unitChoices} selectedValue={unit} onSelect={setUnit} />
       </View>
+      <FormField
+        label="Amount"
+        value={input}
+        placeholder="1,500"
+        hint={unit === 'characters' ? 'With spaces' : undefined}
+        errorMessage={errorMessage}
+        autoFocus={!currentTarget}
+        inputMode="numeric"
+        enterKeyHint="done"
+        submitBehavior="submit"
+        onChangeText={(nextInput) => {
+          setInput(nextInput);
+          setErrorMessage(undefined);
+        }}
+        onSubmitEditing={saveInput}
+      />
       <DialogButtonRow confirmLabel="Save" onConfirm={saveInput} onCancel={onClose} />
       {currentTarget && (
         <ActionButton
