@@ -14,7 +14,7 @@ const ALLOWED_IMPORTS_BY_LAYER = {
   design: ['text', 'utilities'],
   store: ['services', 'cards', 'text', 'utilities'],
   services: ['cards', 'text', 'utilities'],
-  cards: ['text'],
+  cards: ['text', 'utilities'],
   text: [],
   utilities: [],
 };

@@ -34,7 +34,9 @@ module.exports = {
     {
       displayName: 'logic',
       testEnvironment: 'node',
-      testMatch: ['<rootDir>/{src/text,src/cards,src/store,plugins,scripts}/**/*.test.ts'],
+      testMatch: [
+        '<rootDir>/{src/text,src/cards,src/store,src/utilities,plugins,scripts}/**/*.test.ts',
+      ],
       transformIgnorePatterns: ['/node_modules/(?!expo/virtual)'],
       moduleNameMapper,
     },

@@ -1,3 +1,5 @@
+import { formatCount } from '@/utilities/formatCount';
+
 import type { LengthTarget } from './lengthTarget';
 import { MAX_BODY_LENGTH } from './limits';
 
@@ -37,7 +39,7 @@ export function parseTargetAmount(
   // The shortest word takes one character and one separator.
   const maxAmount = unit === 'words' ? MAX_BODY_LENGTH / 2 : MAX_BODY_LENGTH;
   if (amount > maxAmount) {
-    return { errorMessage: `A card holds at most ${maxAmount.toLocaleString('en-US')} ${unit}` };
+    return { errorMessage: `A card holds at most ${formatCount(maxAmount)} ${unit}` };
   }
   return { amount };
 }

@@ -3,16 +3,16 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider, ThemeProvider } from 'react-native-paper';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { OverlayProvider } from './overlays/OverlayProvider';
 import { ToastProvider } from './overlays/ToastProvider';
 import { createTheme } from './theme';
+import { useIsMotionReduced } from './useIsMotionReduced';
 
 type DesignProviderProps = { isDark: boolean; children: ReactNode };
 
 export function DesignProvider({ isDark, children }: DesignProviderProps) {
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const theme = useMemo(() => createTheme(isDark, isMotionReduced), [isDark, isMotionReduced]);
 
   return (

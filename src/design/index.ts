@@ -19,7 +19,6 @@ export { SectionScrollView } from './components/SectionScrollView';
 export { StatusBanner } from './components/StatusBanner';
 export { ThemedText } from './components/ThemedText';
 export { DesignProvider } from './DesignProvider';
-export { formatCount, formatQuantity } from './formatCount';
 export { DialogButtonRow } from './overlays/DialogButtonRow';
 export { DialogFrame } from './overlays/DialogFrame';
 export { MessageDialog } from './overlays/MessageDialog';

@@ -1,5 +1,6 @@
 import type { LengthTarget, TargetProgress } from '@/cards';
-import { formatCount, formatQuantity, type Tone } from '@/design';
+import { type Tone } from '@/design';
+import { formatCount, formatQuantity } from '@/utilities/formatCount';
 
 const singularUnitNames = { words: 'word', letters: 'letter', characters: 'character' };
 

@@ -3,9 +3,10 @@ import { useEffect, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { formatCount, formatQuantity, Screen, spacing, useAnnouncement } from '@/design';
+import { Screen, spacing, useAnnouncement } from '@/design';
 import { useBackInterceptor } from '@/shared/useBackInterceptor';
 import { useCardList } from '@/store/StoresContext';
+import { formatCount, formatQuantity } from '@/utilities/formatCount';
 
 import { ADD_BUTTON_CLEARANCE, AddCardButton } from './components/AddCardButton';
 import { CardListHeader } from './components/CardListHeader';

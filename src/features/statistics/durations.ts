@@ -1,5 +1,5 @@
-import { formatCount } from '@/design';
 import type { TextCounts } from '@/text';
+import { formatCount } from '@/utilities/formatCount';
 
 export type Rates = { unit: 'words' | 'letters'; reading: number; speaking: number };
 

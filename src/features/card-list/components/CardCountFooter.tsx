@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import { computeTargetProgress, type Card, type LengthTarget } from '@/cards';
-import { formatCount, formatQuantity, Pill, ProgressTrack, spacing, ThemedText } from '@/design';
+import { Pill, ProgressTrack, spacing, ThemedText } from '@/design';
 import { CheckIcon } from '@/design/icons';
 import { describeTargetProgress } from '@/shared/describeTargetProgress';
 import { useCardCounts } from '@/store/counts/useCardCounts';
 import type { TextCounts } from '@/text';
+import { formatCount, formatQuantity } from '@/utilities/formatCount';
 
 export function CardCountFooter({ card }: { card: Card }) {
   const counts = useCardCounts(card.id, card.body);

@@ -1,17 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import {
-  formatQuantity,
-  IconAction,
-  SearchField,
-  spacing,
-  StatusBanner,
-  ThemedText,
-} from '@/design';
+import { IconAction, SearchField, spacing, StatusBanner, ThemedText } from '@/design';
 import { GearSixIcon } from '@/design/icons';
 import { openSettings } from '@/shared/navigation';
 import { SaveFailureBanner } from '@/shared/SaveFailureBanner';
 import { useCardList } from '@/store/StoresContext';
+import { formatQuantity } from '@/utilities/formatCount';
 
 type CardListHeaderProps = {
   subtitle: string;

@@ -1,8 +1,9 @@
 import { Fragment, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatCount, spacing, ThemedText, useIsCompactLayout } from '@/design';
+import { spacing, ThemedText, useIsCompactLayout } from '@/design';
 import type { TextCounts } from '@/text';
+import { formatCount } from '@/utilities/formatCount';
 
 const countLabels = [
   ['letters', 'Letters'],

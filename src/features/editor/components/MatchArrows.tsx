@@ -1,10 +1,11 @@
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { formatCount, IconAction, spacing } from '@/design';
+import { IconAction, spacing } from '@/design';
 import { CaretDownIcon, CaretUpIcon } from '@/design/icons';
 import { useEditor, useEditorStore } from '@/store/editor/EditorStoreContext';
 import { getActiveMatch } from '@/store/editor/searchState';
 import { createMatchExcerpt } from '@/text';
+import { formatCount } from '@/utilities/formatCount';
 
 export function MatchArrows() {
   const editorStore = useEditorStore();

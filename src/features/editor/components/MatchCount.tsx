@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { formatQuantity, spacing, ThemedText, useAnnouncement } from '@/design';
+import { spacing, ThemedText, useAnnouncement } from '@/design';
 import { useEditor } from '@/store/editor/EditorStoreContext';
+import { formatQuantity } from '@/utilities/formatCount';
 
 export function MatchCount() {
   const matchCount = useEditor((state) => state.search.matches.length);

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton, formatQuantity, InputField, spacing, useShowToast } from '@/design';
+import { ActionButton, InputField, spacing, useShowToast } from '@/design';
 import { useEditor, useEditorStore } from '@/store/editor/EditorStoreContext';
+import { formatQuantity } from '@/utilities/formatCount';
 
 import { useLimitFeedback } from '../hooks/useLimitFeedback';
 

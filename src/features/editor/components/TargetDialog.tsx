@@ -7,7 +7,6 @@ import {
   ChoiceChips,
   DialogButtonRow,
   DialogFrame,
-  formatCount,
   FormField,
   ThemedText,
   type Choice,
@@ -15,6 +14,7 @@ import {
 import { useFormSubmission } from '@/shared/useFormSubmission';
 import { useEditor } from '@/store/editor/EditorStoreContext';
 import { useCardList } from '@/store/StoresContext';
+import { formatCount } from '@/utilities/formatCount';
 
 import { useOpenCardField } from '../hooks/useOpenCardField';
 

@@ -8,13 +8,9 @@ import {
 } from '@/cards';
 import type { Services } from '@/services';
 import type { CardListStore } from '@/store/cardList/cardListState';
+import { formatQuantity } from '@/utilities/formatCount';
 
-import {
-  buildErrorReport,
-  CARDS_NOT_LOADED_DETAIL,
-  formatCount,
-  type TransferReport,
-} from './transferReport';
+import { buildErrorReport, CARDS_NOT_LOADED_DETAIL, type TransferReport } from './transferReport';
 
 const FAILURE_TITLE = "Couldn't back up";
 
@@ -29,7 +25,9 @@ export async function backUpCards(
   }
   const unreadableDetails =
     unreadableCardCount > 0
-      ? [`${formatCount(unreadableCardCount, 'card')} couldn't be opened, so can't be backed up.`]
+      ? [
+          `${formatQuantity(unreadableCardCount, 'card')} couldn't be opened, so can't be backed up.`,
+        ]
       : [];
   if (cardsById.size === 0) {
     const details = unreadableCardCount > 0 ? unreadableDetails : ['Write a card first.'];

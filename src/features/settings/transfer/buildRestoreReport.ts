@@ -1,6 +1,7 @@
 import { BACKUP_TITLE_SUFFIX } from '@/cards';
+import { formatQuantity } from '@/utilities/formatCount';
 
-import { formatCount, type TransferReport } from './transferReport';
+import { type TransferReport } from './transferReport';
 
 export interface RestoreCounts {
   /** Includes the conflict copies. */
@@ -12,7 +13,7 @@ export interface RestoreCounts {
 }
 
 function describeCards(cardCount: number, predicate: string): string[] {
-  return cardCount > 0 ? [`${formatCount(cardCount, 'card')} ${predicate}`] : [];
+  return cardCount > 0 ? [`${formatQuantity(cardCount, 'card')} ${predicate}`] : [];
 }
 
 export function buildRestoreReport(counts: RestoreCounts): TransferReport {
@@ -37,7 +38,7 @@ export function buildRestoreReport(counts: RestoreCounts): TransferReport {
   if (storedCardCount > 0) {
     return {
       tone: hasFailure ? 'warning' : 'success',
-      title: `${formatCount(storedCardCount, 'card')} restored`,
+      title: `${formatQuantity(storedCardCount, 'card')} restored`,
       details: [...details, 'Nothing was replaced or deleted.'],
     };
   }

@@ -8,19 +8,15 @@ import {
 } from '@/cards';
 import type { PickedFile, Services } from '@/services';
 import type { CardListStore } from '@/store/cardList/cardListState';
+import { formatCount, formatQuantity } from '@/utilities/formatCount';
 
-import {
-  buildErrorReport,
-  CARDS_NOT_LOADED_DETAIL,
-  formatCount,
-  type TransferReport,
-} from './transferReport';
+import { buildErrorReport, CARDS_NOT_LOADED_DETAIL, type TransferReport } from './transferReport';
 
 const FAILURE_TITLE = "Couldn't import";
 
 const FAILURE_CAUSES = {
   wrongExtension: "isn't a .txt or .md file.",
-  overCardLimit: `is longer than the ${MAX_BODY_LENGTH.toLocaleString('en-US')} characters a card can hold. Split it into smaller files.`,
+  overCardLimit: `is longer than the ${formatCount(MAX_BODY_LENGTH)} characters a card can hold. Split it into smaller files.`,
   notUtf8Text: "isn't UTF-8 text. Save it as plain text with UTF-8 encoding, then try again.",
   unreadable: "couldn't be opened. If it is in cloud storage, download it, then try again.",
   unsaved: "couldn't be saved. Free up some space on your phone, then try again.",
@@ -62,12 +58,12 @@ function buildImportReport(fileCount: number, failureDetails: string[]): Transfe
     return buildErrorReport(FAILURE_TITLE, ...failureDetails);
   }
   if (importedCount < fileCount) {
-    const title = `${importedCount} of ${formatCount(fileCount, 'file')} imported`;
+    const title = `${importedCount} of ${formatQuantity(fileCount, 'file')} imported`;
     return { tone: 'warning', title, details: failureDetails };
   }
   return {
     tone: 'success',
-    title: `${formatCount(fileCount, 'file')} imported`,
+    title: `${formatQuantity(fileCount, 'file')} imported`,
     details: [`${fileCount === 1 ? 'It' : 'Each one'} is now a card at the top of your list.`],
   };
 }

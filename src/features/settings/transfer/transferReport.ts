@@ -10,7 +10,3 @@ export const CARDS_NOT_LOADED_DETAIL =
 export function buildErrorReport(title: string, ...details: string[]): TransferReport {
   return { tone: 'error', title, details };
 }
-
-export function formatCount(count: number, noun: 'card' | 'file'): string {
-  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
-}

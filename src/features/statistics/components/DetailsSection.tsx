@@ -1,5 +1,6 @@
-import { formatQuantity, GroupedSection } from '@/design';
+import { GroupedSection } from '@/design';
 import { countCharactersWithSpaces, type TextCounts } from '@/text';
+import { formatQuantity } from '@/utilities/formatCount';
 
 import { estimateSeconds, formatDuration, selectRates } from '../durations';
 import { ValueRow } from './ValueRow';

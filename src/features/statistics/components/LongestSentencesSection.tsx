@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
 import {
-  formatQuantity,
   GroupedSection,
   iconSizes,
   Pill,
@@ -12,6 +11,7 @@ import {
 } from '@/design';
 import { CaretRightIcon } from '@/design/icons';
 import { createExcerpt, findLongestSentences, type TextRange } from '@/text';
+import { formatQuantity } from '@/utilities/formatCount';
 
 import { useTextAnalysis } from '../hooks/useTextAnalysis';
 import { SectionMessage } from './SectionMessage';

@@ -1,15 +1,9 @@
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  formatQuantity,
-  GroupedSection,
-  SearchField,
-  spacing,
-  ThemedText,
-  useAnnouncement,
-} from '@/design';
+import { GroupedSection, SearchField, spacing, ThemedText, useAnnouncement } from '@/design';
 import { countWordOccurrences, findWordRanges } from '@/text';
+import { formatQuantity } from '@/utilities/formatCount';
 
 import { useTextAnalysis } from '../hooks/useTextAnalysis';
 

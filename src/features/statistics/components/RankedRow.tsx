@@ -1,8 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import {
-  formatCount,
-  formatQuantity,
   PressableRow,
   ProgressTrack,
   radii,
@@ -12,6 +10,7 @@ import {
   useIsCompactLayout,
 } from '@/design';
 import type { TermCount } from '@/text';
+import { formatCount, formatQuantity } from '@/utilities/formatCount';
 
 const RANK_SIZE = 26;
 const DIGIT_WIDTH = 9.5;

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { formatCount, spacing, ThemedText } from '@/design';
+import { spacing, ThemedText } from '@/design';
+import { formatCount } from '@/utilities/formatCount';
 
 /** `value` is undefined while it is being computed. */
 export function ValueRow({ label, value }: { label: string; value: number | string | undefined }) {

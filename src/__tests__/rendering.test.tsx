@@ -1,0 +1,57 @@
+import { buildCard } from '@test/factories';
+import { advanceTime, renderWithCards } from '@test/renderApplication';
+import { openRow, pressButton, typeText } from '@test/userActions';
+import * as cardListScreen from '@/features/card-list/CardListScreen';
+import * as cardCountFooter from '@/features/card-list/components/CardCountFooter';
+import * as countStrip from '@/features/editor/components/CountStrip';
+import * as editorHeader from '@/features/editor/components/EditorHeader';
+import * as searchBar from '@/features/editor/components/SearchBar';
+import * as textInputView from '@/features/editor/components/TextInputView';
+import * as textSurface from '@/features/editor/components/TextSurface';
+import * as editorScreen from '@/features/editor/EditorScreen';
+import * as cardLayout from '@/navigation/CardLayout';
+import * as counts from '@/text/counts';
+
+const componentModules = [
+  cardListScreen,
+  cardCountFooter,
+  cardLayout,
+  editorScreen,
+  editorHeader,
+  countStrip,
+  textSurface,
+  textInputView,
+  searchBar,
+];
+const renderSpies = componentModules.map((module) => {
+  const [name] = Object.keys(module);
+  return { name, spy: jest.spyOn(module, name) };
+});
+const computeTextCounts = jest.spyOn(counts, 'computeTextCounts');
+
+function getRenderedComponentNames() {
+  return renderSpies.filter(({ spy }) => spy.mock.calls.length > 0).map(({ name }) => name);
+}
+
+test('a keystroke and its autosave render only the count strip and the input', async () => {
+  await renderWithCards([buildCard({ body: 'Draft' })]);
+  await openRow();
+  typeText('a');
+  jest.clearAllMocks();
+  typeText('b');
+  await advanceTime(1_000);
+  expect(getRenderedComponentNames()).toEqual(['CountStrip', 'TextInputView']);
+});
+
+test('a list of 1,000 cards counts only the rows near the viewport', async () => {
+  await renderWithCards(Array.from({ length: 1_000 }, () => buildCard({ body: 'Draft' })));
+  expect(computeTextCounts.mock.calls.length).toBeGreaterThan(0);
+  expect(computeTextCounts.mock.calls.length).toBeLessThan(30);
+});
+
+test("the editor and the list reuse an unchanged card's counts", async () => {
+  await renderWithCards([buildCard({ body: 'Draft' })]);
+  await openRow();
+  await pressButton('Back');
+  expect(computeTextCounts).toHaveBeenCalledTimes(1);
+});
