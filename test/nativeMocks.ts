@@ -1,5 +1,5 @@
 import { act } from '@testing-library/react-native';
-import { AppState, BackHandler, TextInput } from 'react-native';
+import { AppState, BackHandler, TextInput, View } from 'react-native';
 
 const backHandlers = new Set();
 const appStateListeners = new Set();
@@ -15,8 +15,9 @@ function createSubscriber(listeners) {
 export const inputCommands = { setSelection: jest.fn(), focus: jest.fn() };
 
 export function installNativeMocks() {
-  // jest-expo mocks TextInput without setSelection.
+  // jest-expo mocks TextInput without setSelection, and View without getBoundingClientRect.
   Object.assign(TextInput.prototype, inputCommands);
+  View.prototype.getBoundingClientRect = () => ({ height: 27 });
   jest.spyOn(BackHandler, 'addEventListener').mockImplementation(createSubscriber(backHandlers));
   jest.spyOn(AppState, 'addEventListener').mockImplementation(createSubscriber(appStateListeners));
 }

@@ -3,15 +3,21 @@ import { StyleSheet, Text, TextInput, View } from 'react-native';
 
 import type { CardTextInputProps, InputHighlights } from '@/services/userInterface/types';
 
-import { measureCaretOffset } from './measureCaretOffset';
-
-const LINE_CLEARANCE = 32;
-
-function scrollCaretIntoView(textarea: HTMLTextAreaElement, offset: number) {
-  const caretTop = measureCaretOffset(textarea, offset);
-  const distance = caretTop - textarea.scrollTop;
-  if (distance >= 0 && distance <= textarea.clientHeight - LINE_CLEARANCE) return;
-  textarea.scrollTop = caretTop - textarea.clientHeight * 0.4;
+/** A browser scrolls to the caret only on focus, so focus visits the textarea without an event. */
+function scrollCaretIntoView(textarea: HTMLTextAreaElement) {
+  const focusedElement = document.activeElement;
+  const controller = new AbortController();
+  for (const type of ['focusin', 'focusout']) {
+    window.addEventListener(type, (event) => event.stopPropagation(), {
+      capture: true,
+      signal: controller.signal,
+    });
+  }
+  textarea.blur();
+  textarea.focus();
+  if (focusedElement !== textarea) textarea.blur();
+  if (focusedElement instanceof HTMLElement) focusedElement.focus();
+  controller.abort();
 }
 
 /** A textarea cannot hold spans, so a copy of the text behind it draws the highlights. */
@@ -33,7 +39,7 @@ export function BrowserCardTextInput({
     setSelection({ start, end }) {
       if (!inputRef.current) return;
       inputRef.current.setSelectionRange(start, end);
-      scrollCaretIntoView(inputRef.current, start);
+      scrollCaretIntoView(inputRef.current);
     },
   }));
 

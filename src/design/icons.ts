@@ -19,6 +19,7 @@ export { FileXIcon } from 'phosphor-react-native/src/icons/FileX';
 export { FilesIcon } from 'phosphor-react-native/src/icons/Files';
 export { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
 export { InfoIcon } from 'phosphor-react-native/src/icons/Info';
+export { KeyboardIcon } from 'phosphor-react-native/src/icons/Keyboard';
 export { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 export { NotePencilIcon } from 'phosphor-react-native/src/icons/NotePencil';
 export { PaletteIcon } from 'phosphor-react-native/src/icons/Palette';

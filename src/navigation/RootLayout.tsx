@@ -23,7 +23,8 @@ export function RootLayout() {
   return (
     <>
       <StatusBar style={dark ? 'light' : 'dark'} />
-      <NavigationBar style={dark ? 'dark' : 'light'} />
+      {/* As for StatusBar, `style` is the colour of the buttons, not of the bar. */}
+      <NavigationBar style={dark ? 'light' : 'dark'} />
       <ScreenStack />
     </>
   );

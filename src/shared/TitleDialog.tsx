@@ -44,7 +44,6 @@ function TitleForm({ heading, initialTitle, failureMessage, onSave, onClose }: T
         hint={`${titleLength}/${MAX_TITLE_LENGTH}`}
         errorMessage={validationMessage ?? errorMessage}
         autoFocus
-        selectTextOnFocus
         autoComplete="off"
         enterKeyHint="done"
         submitBehavior="submit"

@@ -4,9 +4,12 @@ import { findLineRanges } from './lines';
 import { findSentenceRanges } from './sentences';
 import type { TextRange } from './types';
 
-const MAX_BLOCK_LENGTH = 2000;
+/** A line up to this length is one block, since a cut shows as a line break. */
+const MAX_UNCUT_LINE_LENGTH = 2000;
+/** About one screenful. */
+const MAX_BLOCK_LENGTH = 700;
 /** A cut is searched only this far back, so that blocks stay long. */
-const CUT_SEARCH_LENGTH = 500;
+const CUT_SEARCH_LENGTH = 400;
 
 function findOffsetAfterLastSpace(text: string): number | undefined {
   for (let index = text.length - 1; index >= 0; index--) {
@@ -35,9 +38,10 @@ function findBlockEnd(text: string, start: number): number {
 export function splitIntoBlocks(text: string): TextRange[] {
   const blocks: TextRange[] = [];
   for (const line of findLineRanges(text)) {
+    const maxLength = line.end - line.start > MAX_UNCUT_LINE_LENGTH ? MAX_BLOCK_LENGTH : Infinity;
     let { start } = line;
     do {
-      const end = line.end - start > MAX_BLOCK_LENGTH ? findBlockEnd(text, start) : line.end;
+      const end = line.end - start > maxLength ? findBlockEnd(text, start) : line.end;
       blocks.push({ start, end });
       start = end;
     } while (start < line.end);

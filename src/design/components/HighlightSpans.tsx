@@ -1,8 +1,12 @@
-import { Text } from 'react-native';
+import { memo, useMemo } from 'react';
+import { StyleSheet, Text } from 'react-native';
 
 import { splitIntoSegments, type TextRange } from '@/text';
 
 import { useDesignTheme } from '../theme';
+
+// A keystroke or a move to the next match changes only one or two of several hundred spans.
+const MemoizedText = memo(Text);
 
 type HighlightSpansProps = {
   text: string;
@@ -14,21 +18,29 @@ type HighlightSpansProps = {
 /** Renders `range` of `text` with `matches` highlighted. It must be nested in a `Text`. */
 export function HighlightSpans({ text, range, matches, activeIndex }: HighlightSpansProps) {
   const { colors } = useDesignTheme();
-  const matchStyle = { backgroundColor: colors.match, color: colors.onSurface };
-  const activeMatchStyle = { backgroundColor: colors.activeMatch, color: colors.onActiveMatch };
+  const styles = useMemo(
+    () =>
+      StyleSheet.create({
+        match: { backgroundColor: colors.match, color: colors.onSurface },
+        activeMatch: { backgroundColor: colors.activeMatch, color: colors.onActiveMatch },
+      }),
+    [colors],
+  );
+  const activeMatch = activeIndex === undefined ? undefined : matches[activeIndex];
 
   return splitIntoSegments(text, range, matches).map(({ start, end, matchIndex }, index) => {
     const segmentText = text.slice(start, end);
     if (matchIndex === null) return segmentText;
-    const isActive = matchIndex === activeIndex;
+    // Matches within one grapheme cluster share a segment, so the test is by range, not by index.
+    const isActive = activeMatch && activeMatch.start < end && activeMatch.end > start;
     return (
-      <Text
+      <MemoizedText
         key={index}
         testID={isActive ? 'active-match' : 'match'}
-        style={isActive ? activeMatchStyle : matchStyle}
+        style={isActive ? styles.activeMatch : styles.match}
       >
         {segmentText}
-      </Text>
+      </MemoizedText>
     );
   });
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useState, type ReactNode } from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -13,7 +13,6 @@ import { MIN_TOUCH_TARGET_SIZE, radii, spacing, typography, useDesignTheme } fro
 const BORDER_WIDTH = 1.5;
 
 export type InputFieldProps = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & {
-  ref?: Ref<TextInput>;
   label: string;
   /** `outlined` is for a field that stands on the screen's background, not on a surface. */
   variant?: 'filled' | 'outlined';
@@ -21,6 +20,7 @@ export type InputFieldProps = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur
   leading?: ReactNode;
   trailing?: ReactNode;
   style?: StyleProp<ViewStyle>;
+  onFocusChange?: (isFocused: boolean) => void;
 };
 
 export function InputField({
@@ -30,6 +30,7 @@ export function InputField({
   leading,
   trailing,
   style,
+  onFocusChange,
   ...inputProps
 }: InputFieldProps) {
   const { colors, dark } = useDesignTheme();
@@ -39,6 +40,11 @@ export function InputField({
   const border = isEmphasized
     ? { borderWidth: BORDER_WIDTH, borderColor: hasError ? colors.error : colors.primary }
     : { borderWidth: isOutlined ? 1 : 0, borderColor: colors.outline };
+
+  function changeFocus(hasFocus: boolean) {
+    setIsFocused(hasFocus);
+    onFocusChange?.(hasFocus);
+  }
 
   return (
     <View
@@ -56,8 +62,8 @@ export function InputField({
         placeholderTextColor={colors.onSurfaceVariant}
         cursorColor={colors.primary}
         style={[styles.input, !leading && styles.inputInset, { color: colors.onSurface }]}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
+        onFocus={() => changeFocus(true)}
+        onBlur={() => changeFocus(false)}
       />
       {trailing}
       {/* The border is an overlay so that a change of its width does not move the content. */}

@@ -70,14 +70,13 @@ export function DialogFrame({ label, hasInput = false, onDismiss, children }: Di
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  column: { flex: 1, marginHorizontal: spacing.xl },
+  column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: 460 },
+  // On iOS, Paper splits this style between two nested views, so it sets no width or fraction.
   dialog: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: 420,
-    maxHeight: '94%',
-    marginHorizontal: 0,
-    marginVertical: 0,
+    flexShrink: 1,
+    maxHeight: '100%',
+    marginHorizontal: spacing.xl,
+    marginVertical: spacing.sm,
     borderRadius: radii.xxl,
     borderWidth: StyleSheet.hairlineWidth,
   },

@@ -39,8 +39,9 @@ export function Toast({ bottomOffset }: { bottomOffset: number }) {
 
 const styles = StyleSheet.create({
   wrapper: { alignItems: 'center', pointerEvents: 'none' },
-  pill: { minHeight: 0, maxWidth: '90%', margin: spacing.md, borderRadius: radii.xxl },
-  content: { flexGrow: 0, flexShrink: 1, flexBasis: 'auto', marginVertical: spacing.md },
+  pill: { minHeight: 0, margin: spacing.md, borderRadius: radii.xxl },
+  // Yoga honours flexBasis 'auto' only if the Snackbar's own `flex: 1` is reset.
+  content: { flex: 0, flexShrink: 1, flexBasis: 'auto', marginVertical: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   message: { flexShrink: 1 },
 });

@@ -60,6 +60,9 @@ export const darkColors: ThemeColors = {
   backdrop: '#00000085',
 };
 
+/** Android treats the colour `transparent` as unset and draws black text instead. */
+export const INVISIBLE_TEXT_COLOR = '#FFFFFF00';
+
 export type Tone = 'primary' | 'success' | 'warning' | 'error';
 
 /** The fill and the text colour of a tinted element. The tone's own role is its solid colour. */

@@ -1,4 +1,4 @@
-export { toneRoles, type ColorRole, type Tone } from './colors';
+export { INVISIBLE_TEXT_COLOR, toneRoles, type ColorRole, type Tone } from './colors';
 export { createTheme, useDesignTheme } from './createTheme';
 export * from './dimensions';
 export * from './motion';

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen, spacing, useAnnouncement } from '@/design';
@@ -60,6 +60,7 @@ export function CardListScreen() {
         )}
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={Keyboard.dismiss}
         contentContainerStyle={{ paddingBottom: insets.bottom + ADD_BUTTON_CLEARANCE + spacing.md }}
         ListHeaderComponent={
           <CardListHeader

@@ -16,6 +16,7 @@ export function StatisticsScreen() {
   const cardId = useEditor((state) => state.cardId);
   const text = useEditor((state) => state.text);
   const highlightTerm = useEditor((state) => state.highlightTerm);
+  const setQuery = useEditor((state) => state.setQuery);
   const selectRange = useEditor((state) => state.selectRange);
   const counts = useCardCounts(cardId, text);
   const frequencies = useTextAnalysis(text, computeWordFrequencies);
@@ -26,6 +27,7 @@ export function StatisticsScreen() {
   }
 
   function openSentence(sentence: TextRange) {
+    setQuery('');
     selectRange(sentence);
     openEditor(cardId);
   }

@@ -20,8 +20,7 @@ export type CardTextInputProps = Pick<
   | 'placeholderTextColor'
   | 'cursorColor'
   | 'keyboardAppearance'
-  | 'onFocus'
-  | 'onBlur'
+  | 'autoFocus'
 > & {
   ref: Ref<CardTextInputHandle>;
   text: string;
@@ -30,6 +29,8 @@ export type CardTextInputProps = Pick<
   /** Returns false to refuse the edit, which the input then reverts. */
   onEdit(nextText: string): boolean;
   onSelectionChange(range: TextRange): void;
+  onFocus(): void;
+  onBlur(): void;
 };
 
 /** The parts of React Native's user interface that only a phone implements. */

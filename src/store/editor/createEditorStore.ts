@@ -64,8 +64,9 @@ export function createEditorStore(options: EditorStoreOptions): StoreApi<EditorS
       search: EMPTY_SEARCH,
       selection: createCaret(options.initialMatch?.start ?? 0),
       // Without this request Android opens with the caret, and the scroll position, at the end.
-      selectionRequest: { shouldFocus: options.text === '' },
+      selectionRequest: { shouldFocus: false },
       inputFocus: 'neverFocused',
+      isSearchFieldFocused: false,
 
       editText(nextText) {
         const { text, history, selection } = get();
@@ -100,12 +101,7 @@ export function createEditorStore(options: EditorStoreOptions): StoreApi<EditorS
       undoEdit: () => applyHistoryStep(undoStep(get().history, get().text)),
       redoEdit: () => applyHistoryStep(redoStep(get().history, get().text)),
 
-      setQuery(query) {
-        const { selection, inputFocus } = get();
-        startSearch({ query, isWholeWord: false }, selection.start);
-        // Removing its highlights replaces the native input on iOS, which must regain the focus.
-        if (query === '' && inputFocus === 'focused') requestSelection(selection);
-      },
+      setQuery: (query) => startSearch({ query, isWholeWord: false }, get().selection.start),
 
       highlightTerm(term) {
         startSearch({ query: term, isWholeWord: true }, 0);
@@ -130,13 +126,9 @@ export function createEditorStore(options: EditorStoreOptions): StoreApi<EditorS
 
       completeSelectionRequest: () => set({ selectionRequest: undefined }),
       recordSelection: (selection) => set({ selection }),
+      recordSearchFieldFocus: (isSearchFieldFocused) => set({ isSearchFieldFocused }),
       recordFocus: () => set({ inputFocus: 'focused' }),
-
-      recordBlur() {
-        const { selection, search } = get();
-        set({ inputFocus: 'blurred' });
-        if (search.query !== '') requestSelection(selection);
-      },
+      recordBlur: () => set({ inputFocus: 'blurred' }),
     };
   });
 

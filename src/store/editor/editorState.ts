@@ -14,6 +14,7 @@ export interface EditorState {
   selection: TextRange;
   selectionRequest: SelectionRequest | undefined;
   inputFocus: 'neverFocused' | 'focused' | 'blurred';
+  isSearchFieldFocused: boolean;
 
   /** Returns false, and changes nothing, if `nextText` exceeds the card limit. */
   editText(nextText: string): boolean;
@@ -35,4 +36,5 @@ export interface EditorState {
   recordSelection(range: TextRange): void;
   recordFocus(): void;
   recordBlur(): void;
+  recordSearchFieldFocus(isFocused: boolean): void;
 }

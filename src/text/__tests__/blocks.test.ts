@@ -15,6 +15,10 @@ describe('splitIntoBlocks', () => {
     expect(splitIntoBlocks('')).toEqual([{ start: 0, end: 0 }]);
   });
 
+  test('keeps a line of 2,000 code units whole', () => {
+    expect(splitIntoBlocks('word '.repeat(400))).toEqual([{ start: 0, end: 2000 }]);
+  });
+
   describe.each([
     ['sentences', '“It costs 3.50 a day.” '],
     ['unspaced sentences', '雨が降っている。'],
@@ -28,8 +32,8 @@ describe('splitIntoBlocks', () => {
       expect(listBlocks(text).filter((block) => block.replaceAll(unit, '') !== '')).toEqual([]);
     });
 
-    test('is cut into blocks of at most 2,000 code units', () => {
-      expect(Math.max(...listBlocks(text).map((block) => block.length))).toBeLessThanOrEqual(2000);
+    test('is cut into blocks of at most 700 code units', () => {
+      expect(Math.max(...listBlocks(text).map((block) => block.length))).toBeLessThanOrEqual(700);
     });
 
     test('loses no text', () => {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { renderEditor, restartApplication } from '@test/renderApplication';
 import {
@@ -30,6 +31,13 @@ test('a limit set from the count strip shows the excess', async () => {
   await chooseChip('Characters');
   await saveAmount('4');
   expect(screen.getByText('3 over')).toBeOnTheScreen();
+});
+
+test('opening the dialog takes the keyboard from the card', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  await renderEditor({ target: { kind: 'goal', unit: 'words', amount: 5 } });
+  await pressElement(screen.getByTestId('count-strip'));
+  expect(dismissKeyboard).toHaveBeenCalled();
 });
 
 test.each(['0', 'abc', ''])('the amount "%s" is explained and not saved', async (input) => {

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Keyboard, Pressable, StyleSheet } from 'react-native';
 
 import { MIN_TOUCH_TARGET_SIZE, spacing } from '@/design';
 import { useCardCounts } from '@/store/counts/useCardCounts';
@@ -27,7 +27,11 @@ export function CountStrip() {
         role="button"
         accessibilityHint="Sets a length target"
         style={({ pressed }) => [styles.strip, pressed && styles.pressedStrip]}
-        onPress={() => setIsEditingTarget(true)}
+        onPress={() => {
+          // Otherwise the keyboard would keep typing into the card behind the dialog.
+          Keyboard.dismiss();
+          setIsEditingTarget(true);
+        }}
       >
         <CountRow counts={selectionCounts ?? cardCounts} isSelection={!!selectionCounts} />
         {target && <TargetBar target={target} counts={cardCounts} />}

@@ -14,6 +14,7 @@ import { SwapIcon } from '@/design/icons';
 import { useBackInterceptor } from '@/shared/useBackInterceptor';
 import { useEditor } from '@/store/editor/EditorStoreContext';
 
+import { HideKeyboardButton } from './HideKeyboardButton';
 import { MatchArrows } from './MatchArrows';
 import { MatchCount } from './MatchCount';
 import { ReplaceRow } from './ReplaceRow';
@@ -25,6 +26,7 @@ export function SearchBar() {
   const query = useEditor((state) => state.search.query);
   const setQuery = useEditor((state) => state.setQuery);
   const moveActiveMatch = useEditor((state) => state.moveActiveMatch);
+  const recordSearchFieldFocus = useEditor((state) => state.recordSearchFieldFocus);
   const [isReplaceVisible, setIsReplaceVisible] = useState(false);
   const hasQuery = query !== '';
 
@@ -72,10 +74,12 @@ export function SearchBar() {
           trailing={hasQuery && !isCompact && <MatchCount />}
           submitBehavior="submit"
           style={styles.field}
+          onFocusChange={recordSearchFieldFocus}
           onChangeText={changeQuery}
           onSubmitEditing={() => moveActiveMatch(1)}
         />
         {hasQuery && !isCompact && <MatchArrows />}
+        {!hasQuery && <HideKeyboardButton />}
       </View>
       {isReplaceVisible && <ReplaceRow />}
     </View>

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { HighlightSpans, spacing } from '@/design';
 import { useEditor } from '@/store/editor/EditorStoreContext';
 import { getActiveMatch } from '@/store/editor/searchState';
-import type { TextRange } from '@/text';
+import { detectTextDirection, type TextRange } from '@/text';
 
 import { BlockText } from './BlockText';
 import { WordTapLayer } from './WordTapLayer';
@@ -18,18 +18,19 @@ export function TextBlock({ text, block, onPress }: TextBlockProps) {
     const isInBlock = match && match.start < block.end && match.end > block.start;
     return isInBlock ? search.activeIndex : undefined;
   });
+  const isRightToLeft = detectTextDirection(text.slice(block.start, block.end)) === 'rtl';
 
   return (
     <Pressable tabIndex={-1} style={styles.block} onPress={() => onPress(block.end)}>
       <View>
-        <BlockText>
+        <BlockText isRightToLeft={isRightToLeft}>
           {block.start === block.end ? (
             ' '
           ) : (
             <HighlightSpans text={text} range={block} matches={matches} activeIndex={activeIndex} />
           )}
         </BlockText>
-        <WordTapLayer text={text} block={block} onPress={onPress} />
+        <WordTapLayer text={text} block={block} isRightToLeft={isRightToLeft} onPress={onPress} />
       </View>
     </Pressable>
   );

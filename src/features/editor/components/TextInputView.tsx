@@ -14,7 +14,8 @@ export function TextInputView({ isCovered }: { isCovered: boolean }) {
   const { colors, dark } = useDesignTheme();
   const textSize = useSetting('textSize');
   const text = useEditor((state) => state.text);
-  const { editText, recordSelection, recordFocus, recordBlur } = useEditorStore().getState();
+  const editorStore = useEditorStore();
+  const { editText, recordSelection, recordFocus, recordBlur } = editorStore.getState();
   const highlights = useInputHighlights(text);
   const inputRef = useSelectionRequests(isCovered);
   const reportLimit = useLimitFeedback();
@@ -31,6 +32,7 @@ export function TextInputView({ isCovered }: { isCovered: boolean }) {
       aria-label="Card text"
       text={text}
       highlights={highlights}
+      autoFocus={editorStore.getInitialState().text === ''}
       placeholder="Start writing"
       placeholderTextColor={colors.onSurfaceVariant}
       cursorColor={colors.primary}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { radii, useDesignTheme } from '@/design';
 import { useEditor } from '@/store/editor/EditorStoreContext';
 
+import { DeferredInput } from './DeferredInput';
 import { MatchView } from './MatchView';
 import { TextInputView } from './TextInputView';
 
@@ -11,6 +12,7 @@ import { TextInputView } from './TextInputView';
 export function TextSurface() {
   const { colors } = useDesignTheme();
   const isTyping = useEditor((state) => state.inputFocus === 'focused' || state.text === '');
+  const isSearchFieldFocused = useEditor((state) => state.isSearchFieldFocused);
   const hasMatches = useEditor((state) => state.search.matches.length > 0);
 
   // The input cannot be scrolled to an offset. A scrolled match view therefore outlasts its
@@ -23,9 +25,15 @@ export function TextSurface() {
     <View
       style={[styles.surface, { backgroundColor: colors.surface, borderColor: colors.outline }]}
     >
-      <TextInputView isCovered={isMatchViewVisible} />
-      {isMatchViewVisible && (
-        <MatchView onScroll={(offset) => setIsMatchViewScrolled(offset > 0)} />
+      <DeferredInput>
+        <TextInputView isCovered={isMatchViewVisible} />
+      </DeferredInput>
+      {/* It mounts hidden when the search field takes focus, to be ready for the first letter. */}
+      {(isMatchViewVisible || isSearchFieldFocused) && (
+        <MatchView
+          isVisible={isMatchViewVisible}
+          onScroll={(offset) => setIsMatchViewScrolled(offset > 0)}
+        />
       )}
     </View>
   );

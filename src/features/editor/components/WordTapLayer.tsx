@@ -1,6 +1,7 @@
 import { memo, useCallback } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
+import { INVISIBLE_TEXT_COLOR } from '@/design';
 import { findWordRanges, type TextRange } from '@/text';
 import { useDeferredResult } from '@/utilities/useDeferredResult';
 
@@ -8,7 +9,12 @@ import { BlockText } from './BlockText';
 
 const MOUNT_DELAY_MS = 250;
 
-type WordTapLayerProps = { text: string; block: TextRange; onPress: (offset: number) => void };
+type WordTapLayerProps = {
+  text: string;
+  block: TextRange;
+  isRightToLeft: boolean;
+  onPress: (offset: number) => void;
+};
 
 /**
  * A transparent copy of a block with one pressable span a word, since `Text` does not report which
@@ -17,6 +23,7 @@ type WordTapLayerProps = { text: string; block: TextRange; onPress: (offset: num
 export const WordTapLayer = memo(function WordTapLayer({
   text,
   block,
+  isRightToLeft,
   onPress,
 }: WordTapLayerProps) {
   const findSpanStarts = useCallback(() => {
@@ -27,7 +34,7 @@ export const WordTapLayer = memo(function WordTapLayer({
   if (!spanStarts) return null;
 
   return (
-    <BlockText style={styles.layer}>
+    <BlockText isRightToLeft={isRightToLeft} style={styles.layer}>
       {spanStarts.map((start, index) => (
         <Text key={index} role="none" suppressHighlighting onPress={() => onPress(start)}>
           {text.slice(start, spanStarts[index + 1] ?? block.end)}
@@ -37,4 +44,6 @@ export const WordTapLayer = memo(function WordTapLayer({
   );
 });
 
-const styles = StyleSheet.create({ layer: { ...StyleSheet.absoluteFill, color: 'transparent' } });
+const styles = StyleSheet.create({
+  layer: { ...StyleSheet.absoluteFill, color: INVISIBLE_TEXT_COLOR },
+});

@@ -1,4 +1,4 @@
-import { useShallow } from 'zustand/react/shallow';
+import { useState } from 'react';
 
 import { HighlightSpans } from '@/design';
 import type { InputHighlights } from '@/services/userInterface/types';
@@ -11,12 +11,17 @@ export function useInputHighlights(text: string): InputHighlights | undefined {
   const search = useEditor((state) =>
     state.inputFocus === 'focused' && state.search.query !== '' ? state.search : undefined,
   );
-  const range = useEditor(
-    useShallow((state) => search && computeHighlightRange(search.matches, state.selection.start)),
-  );
-  if (!search || !range) return undefined;
 
+  // iOS collapses the selection on each restyle, so the highlights follow only a plain caret.
+  const caretOffset = useEditor(({ selection }) =>
+    search && selection.start === selection.end ? selection.start : undefined,
+  );
+  const [lastCaretOffset, setLastCaretOffset] = useState(0);
+  if (caretOffset !== undefined && caretOffset !== lastCaretOffset) setLastCaretOffset(caretOffset);
+
+  if (!search) return undefined;
   const { matches, activeIndex } = search;
+  const range = computeHighlightRange(matches, lastCaretOffset);
   return {
     range,
     spans: <HighlightSpans text={text} range={range} matches={matches} activeIndex={activeIndex} />,

@@ -1,6 +1,7 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect, useRef, type RefObject } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useRef, useState, type RefObject } from 'react';
 
+import { durationsMs } from '@/design';
 import type { CardTextInputHandle } from '@/services/userInterface/types';
 import { useEditor, useEditorStore } from '@/store/editor/EditorStoreContext';
 
@@ -12,19 +13,28 @@ export function useSelectionRequests(isCovered: boolean): RefObject<CardTextInpu
   const inputRef = useRef<CardTextInputHandle>(null);
   const editorStore = useEditorStore();
   const request = useEditor((state) => state.selectionRequest);
-  const isScreenFocused = useIsFocused();
+  const [isScreenAttached, setIsScreenAttached] = useState(true);
+
+  useFocusEffect(
+    useCallback(() => {
+      // A returning screen joins the native window after its focus event; until then, the input
+      // cannot take the focus.
+      const timer = setTimeout(() => setIsScreenAttached(true), durationsMs.short);
+      return () => {
+        clearTimeout(timer);
+        setIsScreenAttached(false);
+        editorStore.getState().restoreSelection();
+      };
+    }, [editorStore]),
+  );
 
   useEffect(() => {
-    if (!isScreenFocused) editorStore.getState().restoreSelection();
-  }, [editorStore, isScreenFocused]);
-
-  useEffect(() => {
-    if (!request || !isScreenFocused || (isCovered && !request.shouldFocus)) return;
+    if (!request || !isScreenAttached || (isCovered && !request.shouldFocus)) return;
     const { selection, completeSelectionRequest } = editorStore.getState();
     completeSelectionRequest();
     inputRef.current?.setSelection(selection);
     if (request.shouldFocus) inputRef.current?.focus();
-  }, [editorStore, isCovered, isScreenFocused, request]);
+  }, [editorStore, isCovered, isScreenAttached, request]);
 
   return inputRef;
 }

@@ -26,6 +26,7 @@ test('Back restores the cursor position', async () => {
   await chooseEditorAction('Advanced');
   jest.clearAllMocks();
   await pressButton('Back');
+  await advanceTime(160);
   expect(inputCommands.setSelection).toHaveBeenLastCalledWith(5, 5);
   expect(inputCommands.focus).toHaveBeenCalled();
 });
@@ -105,6 +106,7 @@ describe('more', () => {
   test('the longest sentence opens selected in the editor', async () => {
     await openAdvanced('One two. One six four.');
     await pressElement(screen.getAllByTestId('sentence-row')[0]);
+    await advanceTime(160);
     expect(inputCommands.setSelection).toHaveBeenLastCalledWith(9, 22);
   });
 

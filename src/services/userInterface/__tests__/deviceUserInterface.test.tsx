@@ -2,6 +2,8 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Appearance, Platform, Text, TextInput } from 'react-native';
 
+import { inputCommands, installNativeMocks } from '@test/nativeMocks';
+
 import { deviceUserInterface } from '../deviceUserInterface';
 
 jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: jest.fn() }));
@@ -10,12 +12,23 @@ const { CardTextInput, applySystemTheme } = deviceUserInterface;
 const highlights = { range: { start: 2, end: 5 }, spans: <Text>cat</Text> };
 
 function buildInput(props) {
-  return <CardTextInput aria-label="Card text" text="a cat sat" onEdit={() => true} {...props} />;
+  return (
+    <CardTextInput
+      aria-label="Card text"
+      text="a cat sat"
+      onEdit={() => true}
+      onFocus={jest.fn()}
+      onSelectionChange={jest.fn()}
+      {...props}
+    />
+  );
 }
 
 const getInput = () => screen.getByLabelText('Card text');
 
 describe('CardTextInput', () => {
+  beforeEach(installNativeMocks);
+
   test('does not set maxLength, which would truncate silently', () => {
     render(buildInput());
     expect(getInput().props.maxLength).toBeUndefined();
@@ -33,12 +46,30 @@ describe('CardTextInput', () => {
     expect(getInput().props.value).toBe('a cat sat');
   });
 
-  test('removing the highlights replaces the native view on iOS only', () => {
-    render(buildInput({ highlights }));
+  test.each([
+    ['removing the highlights', { highlights }, {}],
+    ['a theme change', { keyboardAppearance: 'light' }, { keyboardAppearance: 'dark' }],
+  ])('%s replaces the native view on iOS only', (_name, initialProps, nextProps) => {
+    render(buildInput(initialProps));
     const initialInstance = screen.UNSAFE_getByType(TextInput).instance;
-    screen.rerender(buildInput());
+    screen.rerender(buildInput(nextProps));
     const isReplaced = screen.UNSAFE_getByType(TextInput).instance !== initialInstance;
     expect(isReplaced).toBe(Platform.OS === 'ios');
+  });
+
+  test('a replaced native view takes over the focus and the selection', () => {
+    render(buildInput({ highlights }));
+    fireEvent(getInput(), 'focus');
+    fireEvent(getInput(), 'selectionChange', { nativeEvent: { selection: { start: 4, end: 4 } } });
+    screen.rerender(buildInput());
+    expect(getInput().props.autoFocus).toBe(true);
+    expect(inputCommands.setSelection.mock.calls).toEqual(Platform.OS === 'ios' ? [[4, 4]] : []);
+  });
+
+  test('a drag over the unfocused input is claimed by its parent on iOS only', () => {
+    render(buildInput());
+    const isClaimed = screen.root.props.onMoveShouldSetResponder?.({ nativeEvent: { pageY: 20 } });
+    expect(isClaimed ?? false).toBe(Platform.OS === 'ios');
   });
 });
 
