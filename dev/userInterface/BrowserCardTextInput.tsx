@@ -38,8 +38,9 @@ export function BrowserCardTextInput({
     focus: () => inputRef.current?.focus(),
     setSelection({ start, end }) {
       if (!inputRef.current) return;
-      inputRef.current.setSelectionRange(start, end);
+      inputRef.current.setSelectionRange(start, start);
       scrollCaretIntoView(inputRef.current);
+      inputRef.current.setSelectionRange(start, end);
     },
   }));
 

@@ -49,7 +49,8 @@ const runRowAction = (name) => chainSteps(openRowMenu, (page) => chooseMenuItem(
 const fillField = (label, value) => (page) =>
   page.getByRole('textbox', { name: label }).fill(value);
 const enterQuery = (query) => (page) => searchCard(page, query);
-const waitForText = (text) => (page) => page.getByText(text).filter({ visible: true }).first().waitFor();
+const waitForText = (text) => (page) =>
+  page.getByText(text).filter({ visible: true }).first().waitFor();
 const scrollToText = (text) => (page) =>
   page.getByText(text, { exact: true }).evaluate((element) => element.scrollIntoView());
 const runBeforeStart = (script) => (page) => page.addInitScript(script);
