@@ -5,6 +5,7 @@ import * as cardListScreen from '@/features/card-list/CardListScreen';
 import * as cardCountFooter from '@/features/card-list/components/CardCountFooter';
 import * as countStrip from '@/features/editor/components/CountStrip';
 import * as editorHeader from '@/features/editor/components/EditorHeader';
+import * as liveCounts from '@/features/editor/components/LiveCounts';
 import * as searchBar from '@/features/editor/components/SearchBar';
 import * as textInputView from '@/features/editor/components/TextInputView';
 import * as textSurface from '@/features/editor/components/TextSurface';
@@ -19,13 +20,15 @@ const componentModules = [
   editorScreen,
   editorHeader,
   countStrip,
+  liveCounts,
   textSurface,
   textInputView,
   searchBar,
 ];
 const renderSpies = componentModules.map((module) => {
   const [name] = Object.keys(module);
-  return { name, spy: jest.spyOn(module, name) };
+  const isMemoized = typeof module[name] !== 'function';
+  return { name, spy: isMemoized ? jest.spyOn(module[name], 'type') : jest.spyOn(module, name) };
 });
 const computeTextCounts = jest.spyOn(counts, 'computeTextCounts');
 
@@ -33,14 +36,14 @@ function getRenderedComponentNames() {
   return renderSpies.filter(({ spy }) => spy.mock.calls.length > 0).map(({ name }) => name);
 }
 
-test('a keystroke and its autosave render only the count strip and the input', async () => {
+test('a keystroke and its autosave render only the counts and the input', async () => {
   await renderWithCards([buildCard({ body: 'Draft' })]);
   await openRow();
   typeText('a');
   jest.clearAllMocks();
   typeText('b');
   await advanceTime(1_000);
-  expect(getRenderedComponentNames()).toEqual(['CountStrip', 'TextInputView']);
+  expect(getRenderedComponentNames()).toEqual(['LiveCounts', 'TextInputView']);
 });
 
 test('a list of 1,000 cards counts only the rows near the viewport', async () => {

@@ -2,22 +2,12 @@ import { useState } from 'react';
 import { Keyboard, Pressable, StyleSheet } from 'react-native';
 
 import { MIN_TOUCH_TARGET_SIZE, spacing } from '@/design';
-import { useCardCounts } from '@/store/counts/useCardCounts';
-import { useEditor } from '@/store/editor/EditorStoreContext';
 
-import { useOpenCardField } from '../hooks/useOpenCardField';
-import { useSelectionCounts } from '../hooks/useSelectionCounts';
-import { CountRow } from './CountRow';
-import { TargetBar } from './TargetBar';
+import { LiveCounts } from './LiveCounts';
 import { TargetDialog } from './TargetDialog';
 
 /** Not a live region: a screen reader reads the counts on request, not on each keystroke. */
 export function CountStrip() {
-  const cardId = useEditor((state) => state.cardId);
-  const text = useEditor((state) => state.text);
-  const cardCounts = useCardCounts(cardId, text);
-  const selectionCounts = useSelectionCounts();
-  const target = useOpenCardField('target');
   const [isEditingTarget, setIsEditingTarget] = useState(false);
 
   return (
@@ -33,8 +23,7 @@ export function CountStrip() {
           setIsEditingTarget(true);
         }}
       >
-        <CountRow counts={selectionCounts ?? cardCounts} isSelection={!!selectionCounts} />
-        {target && <TargetBar target={target} counts={cardCounts} />}
+        <LiveCounts />
       </Pressable>
       {isEditingTarget && <TargetDialog onClose={() => setIsEditingTarget(false)} />}
     </>

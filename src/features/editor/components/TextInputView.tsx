@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { cardTypography, spacing, useDesignTheme } from '@/design';
@@ -9,7 +10,7 @@ import { useInputHighlights } from '../hooks/useInputHighlights';
 import { useLimitFeedback } from '../hooks/useLimitFeedback';
 import { useSelectionRequests } from '../hooks/useSelectionRequests';
 
-export function TextInputView({ isCovered }: { isCovered: boolean }) {
+export const TextInputView = memo(function TextInputView({ isCovered }: { isCovered: boolean }) {
   const { CardTextInput } = useServices();
   const { colors, dark } = useDesignTheme();
   const textSize = useSetting('textSize');
@@ -44,7 +45,7 @@ export function TextInputView({ isCovered }: { isCovered: boolean }) {
       onBlur={recordBlur}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   // TextInput gives a multiline input its own top padding on iOS unless `padding` is set.

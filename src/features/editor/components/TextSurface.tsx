@@ -30,10 +30,7 @@ export function TextSurface() {
       </DeferredInput>
       {/* It mounts hidden when the search field takes focus, to be ready for the first letter. */}
       {(isMatchViewVisible || isSearchFieldFocused) && (
-        <MatchView
-          isVisible={isMatchViewVisible}
-          onScroll={(offset) => setIsMatchViewScrolled(offset > 0)}
-        />
+        <MatchView isVisible={isMatchViewVisible} onScrolledChange={setIsMatchViewScrolled} />
       )}
     </View>
   );

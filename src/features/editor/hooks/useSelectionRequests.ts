@@ -12,7 +12,9 @@ import { useEditor, useEditorStore } from '@/store/editor/EditorStoreContext';
 export function useSelectionRequests(isCovered: boolean): RefObject<CardTextInputHandle | null> {
   const inputRef = useRef<CardTextInputHandle>(null);
   const editorStore = useEditorStore();
-  const request = useEditor((state) => state.selectionRequest);
+  const request = useEditor(({ selectionRequest }) =>
+    isCovered && !selectionRequest?.shouldFocus ? undefined : selectionRequest,
+  );
   const [isScreenAttached, setIsScreenAttached] = useState(true);
 
   useFocusEffect(
@@ -29,12 +31,12 @@ export function useSelectionRequests(isCovered: boolean): RefObject<CardTextInpu
   );
 
   useEffect(() => {
-    if (!request || !isScreenAttached || (isCovered && !request.shouldFocus)) return;
+    if (!request || !isScreenAttached) return;
     const { selection, completeSelectionRequest } = editorStore.getState();
     completeSelectionRequest();
     inputRef.current?.setSelection(selection);
     if (request.shouldFocus) inputRef.current?.focus();
-  }, [editorStore, isCovered, isScreenAttached, request]);
+  }, [editorStore, isScreenAttached, request]);
 
   return inputRef;
 }
