@@ -2,7 +2,6 @@ import { Pressable, StyleSheet, type PressableProps } from 'react-native';
 
 import type { Icon } from '../icons';
 import { iconSizes, MIN_TOUCH_TARGET_SIZE, radii, useDesignTheme, type ColorRole } from '../theme';
-import { PressScale } from './PressScale';
 
 type IconActionProps = Pick<PressableProps, 'onPress' | 'aria-expanded'> & {
   icon: Icon;
@@ -24,19 +23,18 @@ export function IconAction({
 }: IconActionProps) {
   const { colors } = useDesignTheme();
   return (
-    <Pressable {...pressableProps} role="button" aria-label={label} disabled={isDisabled}>
-      {({ pressed }) => (
-        <PressScale
-          isPressed={pressed}
-          style={[styles.target, pressed && { backgroundColor: colors.outline }]}
-        >
-          <ActionIcon
-            size={size}
-            weight={weight}
-            color={colors[isDisabled ? 'onSurfaceDisabled' : color]}
-          />
-        </PressScale>
-      )}
+    <Pressable
+      {...pressableProps}
+      role="button"
+      aria-label={label}
+      disabled={isDisabled}
+      style={({ pressed }) => [styles.target, pressed && { backgroundColor: colors.outline }]}
+    >
+      <ActionIcon
+        size={size}
+        weight={weight}
+        color={colors[isDisabled ? 'onSurfaceDisabled' : color]}
+      />
     </Pressable>
   );
 }
