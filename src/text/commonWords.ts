@@ -27,7 +27,7 @@ const LANGUAGES = [
 ];
 
 /** Numbers count as common in every language, or a numbered list would supply the key words. */
-const NUMBER = /^\d+$/;
+const NUMBER = /^\p{Nd}\P{L}*$/u;
 
 let cachedWordSets: Set<string>[] | undefined;
 
@@ -57,7 +57,7 @@ function detectCommonWords(vocabulary: Vocabulary): Set<string> {
 }
 
 /** Returns a predicate on folded words, for the language of the text that `vocabulary` counts. */
-export function createCommonWordTest(vocabulary: Vocabulary): (key: string) => boolean {
+export function createCommonWordPredicate(vocabulary: Vocabulary): (key: string) => boolean {
   const commonWords = detectCommonWords(vocabulary);
   const isListed = (key: string) => commonWords.has(key) || NUMBER.test(key);
   // An elision such as "qu'il" is common when all of its parts are.

@@ -11,8 +11,15 @@ export type FoldedText = {
   key: string;
 };
 
-/** A cluster that composition changed: its range in the folded text, and in the original. */
-type ComposedCluster = TextRange & { original: TextRange };
+/** Characters that compose only together: their folded range, and their original end. */
+type ComposedSpan = TextRange & { originalEnd: number };
+
+type SpanLengths = { originalLength: number; composedLength: number };
+
+/** A longer cluster stays one span, because splitting is quadratic when its marks are reordered. */
+const MAX_SPLIT_CLUSTER_LENGTH = 100;
+/** One code point, or a decomposed `İ`. */
+const CHARACTER = /i\u0307+|[^]/gu;
 
 /** `İ` is the only character whose lower case has a different length. */
 function convertToLowerCase(text: string): string {
@@ -33,54 +40,74 @@ export function foldText(text: string): FoldedText {
   return { lowerCase, spelling, key };
 }
 
-/** The composed clusters that start before the folded offset `end`. */
-function findComposedClusters({ lowerCase, spelling }: FoldedText, end: number): ComposedCluster[] {
-  const clusters: ComposedCluster[] = [];
-  const composedLengths = new Map<string, number>();
+/** Splits `cluster` wherever its two sides compose independently. */
+function splitIntoSpans(cluster: string): SpanLengths[] {
+  const characters = cluster.length > MAX_SPLIT_CLUSTER_LENGTH ? null : cluster.match(CHARACTER);
+  const spans: SpanLengths[] = [];
+  let composedRest = composeAccents(cluster);
+  let span = '';
+  for (const character of characters ?? [cluster]) {
+    span += character;
+    const composedSpan = composeAccents(span);
+    if (!composedRest.startsWith(composedSpan)) continue;
+    spans.push({ originalLength: span.length, composedLength: composedSpan.length });
+    composedRest = composedRest.slice(composedSpan.length);
+    span = '';
+  }
+  return spans;
+}
+
+/** The spans of the clusters that composition changed, up to the folded offset `end`. */
+function findComposedSpans({ lowerCase, spelling }: FoldedText, end: number): ComposedSpan[] {
+  const spans: ComposedSpan[] = [];
+  const spanLengthsByCluster = new Map<string, SpanLengths[]>();
   let shift = 0;
-  let knownBoundary = 0;
+  let originalEnd = 0;
   // The unit at `end` is compared too: it may be a dropped dot of the range's last letter.
   for (let index = 0; index + shift <= end && index < lowerCase.length; index++) {
     if (lowerCase.charCodeAt(index) === spelling.charCodeAt(index + shift)) continue;
 
-    const original = findClusterAt(lowerCase, index, knownBoundary);
-    const cluster = lowerCase.slice(original.start, original.end);
-    const composedLength = composedLengths.get(cluster) ?? composeAccents(cluster).length;
-    composedLengths.set(cluster, composedLength);
+    const clusterRange = findClusterAt(lowerCase, index, originalEnd);
+    const cluster = lowerCase.slice(clusterRange.start, clusterRange.end);
+    const spanLengths = spanLengthsByCluster.get(cluster) ?? splitIntoSpans(cluster);
+    spanLengthsByCluster.set(cluster, spanLengths);
 
-    const start = original.start + shift;
-    clusters.push({ start, end: start + composedLength, original });
-    shift += composedLength - cluster.length;
-    knownBoundary = original.end;
-    index = original.end - 1;
+    originalEnd = clusterRange.start;
+    for (const { originalLength, composedLength } of spanLengths) {
+      const start = originalEnd + shift;
+      originalEnd += originalLength;
+      shift += composedLength - originalLength;
+      spans.push({ start, end: start + composedLength, originalEnd });
+    }
+    index = clusterRange.end - 1;
   }
-  return clusters;
+  return spans;
 }
 
-/** The original range of the folded code unit at `index`: one code unit, or a composed cluster. */
-function findOriginalRange(clusters: ComposedCluster[], index: number): TextRange {
-  const clusterIndex = findRangeIndex(clusters, index);
-  const cluster = clusters[clusterIndex];
-  if (cluster && cluster.start <= index) return cluster.original;
-  const previous = clusters[clusterIndex - 1];
-  const start = previous ? index - previous.end + previous.original.end : index;
-  return { start, end: start + 1 };
+/** The original offset of the folded `offset`; an offset inside a span has none. */
+function findOriginalOffset(spans: ComposedSpan[], offset: number): number | undefined {
+  const spanIndex = findRangeIndex(spans, offset);
+  const span = spans[spanIndex];
+  if (span && span.start < offset) return undefined;
+  const previous = spans[spanIndex - 1];
+  return previous ? offset - previous.end + previous.originalEnd : offset;
 }
 
-/** Converts sorted ranges of `folded.key` to non-overlapping ranges of the original text. */
+/**
+ * Converts sorted ranges of `folded.key` to ranges of the original text. A range without an exact
+ * counterpart is omitted, since replacing a wider one would delete text that did not match.
+ */
 export function mapToOriginalRanges(folded: FoldedText, ranges: TextRange[]): TextRange[] {
   const lastRange = ranges[ranges.length - 1];
   if (!lastRange || folded.spelling === folded.lowerCase) return ranges;
 
   const lastCluster = findClusterAt(folded.spelling, lastRange.end - 1);
-  const clusters = findComposedClusters(folded, lastCluster.end);
+  const spans = findComposedSpans(folded, lastCluster.end);
   const originalRanges: TextRange[] = [];
-  let previousEnd = 0;
   for (const range of ranges) {
-    const start = Math.max(previousEnd, findOriginalRange(clusters, range.start).start);
-    const { end } = findOriginalRange(clusters, range.end - 1);
-    if (start < end) originalRanges.push({ start, end });
-    previousEnd = end;
+    const start = findOriginalOffset(spans, range.start);
+    const end = findOriginalOffset(spans, range.end);
+    if (start !== undefined && end !== undefined) originalRanges.push({ start, end });
   }
   return originalRanges;
 }

@@ -27,7 +27,8 @@ export function truncateGraphemes(text: string, maxGraphemeCount: number): strin
 }
 
 /** True when `index` is a cluster boundary whatever precedes the two adjacent characters. */
-function isCertainBoundary(text: string, index: number): boolean {
+export function isCertainBoundary(text: string, index: number): boolean {
+  if (text[index - 1] === '\n') return true;
   if (isInsideSurrogatePair(text, index)) return false;
   const flags = getFlagsAt(text, findPreviousCodePoint(text, index)) | getFlagsAt(text, index);
   return (flags & CLUSTER_FLAGS) === 0;

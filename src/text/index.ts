@@ -6,7 +6,7 @@ export { createExcerpt, createMatchExcerpt } from './excerpts';
 export { countGraphemes, truncateGraphemes } from './graphemes';
 export { normalizeLineBreaks, splitIntoLines } from './lines';
 export { computeTopPhrases } from './phrases';
-export { findRangeIndex, replaceRanges } from './ranges';
+export { doRangesOverlap, findRangeIndex, replaceRanges } from './ranges';
 export { findFirstMatch, findMatches } from './search';
 export { splitIntoSegments } from './segments';
 export { findLongestSentences } from './sentences';

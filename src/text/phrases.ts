@@ -1,4 +1,4 @@
-import { createCommonWordTest } from './commonWords';
+import { createCommonWordPredicate } from './commonWords';
 import { foldText } from './foldText';
 import type { TermCount } from './types';
 import { buildVocabulary, getSpelling, type VocabularyEntry } from './vocabulary';
@@ -9,7 +9,7 @@ const MIN_PHRASE_LENGTH = 2;
 const MAX_PHRASE_LENGTH = 5;
 const MIN_PHRASE_COUNT = 2;
 
-/** The text's words in order, with `undefined` wherever punctuation interrupts a phrase. */
+/** The text's words in order, with `undefined` wherever punctuation or a line break ends a phrase. */
 type WordSequence = (VocabularyEntry | undefined)[];
 
 type Phrase = {
@@ -87,26 +87,41 @@ function comparePhrases(a: Phrase, b: Phrase): number {
   return b.count - a.count || b.wordCount - a.wordCount || getFirstStart(a) - getFirstStart(b);
 }
 
-function occursOnlyInside(shorter: Phrase, longer: Phrase): boolean {
-  const maxOffset = longer.wordCount - shorter.wordCount;
-  if (maxOffset <= 0) return false;
-  let longerIndex = 0;
-  return shorter.starts.every((start) => {
-    while ((longer.starts[longerIndex] ?? Infinity) < start - maxOffset) longerIndex++;
-    return (longer.starts[longerIndex] ?? Infinity) <= start;
+/** Whether `other` starts `minOffset` to `maxOffset` words from every occurrence of `phrase`. */
+function isAlwaysNear(
+  phrase: Phrase,
+  other: Phrase,
+  minOffset: number,
+  maxOffset: number,
+): boolean {
+  let otherIndex = 0;
+  return phrase.starts.every((start) => {
+    while ((other.starts[otherIndex] ?? Infinity) < start + minOffset) otherIndex++;
+    return (other.starts[otherIndex] ?? Infinity) <= start + maxOffset;
   });
+}
+
+function occursOnlyInside(shorter: Phrase, longer: Phrase): boolean {
+  const minOffset = shorter.wordCount - longer.wordCount;
+  return minOffset < 0 && isAlwaysNear(shorter, longer, minOffset, 0);
+}
+
+/** A longer `phrase` is never redundant: "big red sky" adds to a more frequent "red sky". */
+function isRedundant(phrase: Phrase, listed: Phrase): boolean {
+  if (phrase.wordCount > listed.wordCount) return false;
+  return isAlwaysNear(phrase, listed, 1 - listed.wordCount, phrase.wordCount - 1);
 }
 
 /** The most repeated phrases; ties put the longer phrase first, then the earlier one. */
 export function computeTopPhrases(text: string): TermCount[] {
   const { key, spelling } = foldText(text);
   const { sequence, vocabulary } = buildWordSequence(key);
-  const isCommonWord = createCommonWordTest(vocabulary);
+  const isCommonWord = createCommonWordPredicate(vocabulary);
 
   let topPhrases: Phrase[] = [];
   for (const phrase of findRepeatedPhrases(sequence).sort(comparePhrases)) {
     if (getWords(sequence, phrase).every((word) => isCommonWord(word.key))) continue;
-    if (topPhrases.some((listed) => occursOnlyInside(phrase, listed))) continue;
+    if (topPhrases.some((listed) => isRedundant(phrase, listed))) continue;
     topPhrases = [...topPhrases.filter((listed) => !occursOnlyInside(listed, phrase)), phrase];
     if (topPhrases.length === TOP_LIST_LENGTH) break;
   }

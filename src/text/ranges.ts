@@ -1,5 +1,9 @@
 import type { TextRange } from './types';
 
+export function doRangesOverlap(a: TextRange, b: TextRange): boolean {
+  return a.start < b.end && b.start < a.end;
+}
+
 /** The index of the first of the sorted `ranges` whose end exceeds `offset`, or `ranges.length`. */
 export function findRangeIndex(ranges: readonly TextRange[], offset: number): number {
   let low = 0;

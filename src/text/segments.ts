@@ -5,7 +5,7 @@ import type { TextRange, TextSegment } from './types';
 /**
  * Splits `range` into plain and highlighted segments, given the text's full sorted `matches`.
  * A highlight covers whole grapheme clusters, since a span boundary inside one breaks its shaping;
- * a cluster that holds several matches belongs to the first.
+ * matches within one cluster share a segment.
  */
 export function splitIntoSegments(
   text: string,
@@ -22,11 +22,11 @@ export function splitIntoSegments(
     const visible = { start: Math.max(match.start, offset), end: Math.min(match.end, range.end) };
     const highlight = expandToClusters(text, visible, offset);
     if (highlight.start > offset) {
-      segments.push({ start: offset, end: highlight.start, matchIndex: null });
+      segments.push({ start: offset, end: highlight.start, isMatch: false });
     }
     offset = Math.min(highlight.end, range.end);
-    segments.push({ start: highlight.start, end: offset, matchIndex });
+    segments.push({ start: highlight.start, end: offset, isMatch: true });
   }
-  if (offset < range.end) segments.push({ start: offset, end: range.end, matchIndex: null });
+  if (offset < range.end) segments.push({ start: offset, end: range.end, isMatch: false });
   return segments;
 }

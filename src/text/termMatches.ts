@@ -1,22 +1,26 @@
+import { CharacterFlag, findPreviousCodePoint, getFlagsAt } from './characterFlags';
 import { foldText, mapToOriginalRanges } from './foldText';
 import { scanText } from './scanText';
+import { findSubstrings } from './search';
 import type { TextRange } from './types';
-import { findWordRanges, isPhraseGap } from './words';
+import { findWordRanges, skipPhraseGap } from './words';
+
+const { WORD_START, WORD_PART, WORD_JOINER } = CharacterFlag;
+/** A joiner and the code point after it decide whether a word continues. */
+const LOOKAHEAD_LENGTH = 3;
+/** Checking one candidate takes about as long as scanning this many code units. */
+const CODE_UNITS_PER_CANDIDATE = 12;
 
 function splitIntoWordKeys(term: string): string[] {
   const { key } = foldText(term);
   return findWordRanges(key).map(({ start, end }) => key.slice(start, end));
 }
 
-/** The occurrences in `key` of any of `wordKeys`, as whole words. */
-function findWordOccurrences(key: string, wordKeys: string[]): TextRange[] {
-  const isCandidateLength: boolean[] = [];
-  for (const wordKey of wordKeys) isCandidateLength[wordKey.length] = true;
-
+function scanForWord(key: string, wordKey: string): TextRange[] {
   const occurrences: TextRange[] = [];
   scanText(key, {
     visitWord(start, end) {
-      if (isCandidateLength[end - start] && wordKeys.includes(key.slice(start, end))) {
+      if (end - start === wordKey.length && key.startsWith(wordKey, start)) {
         occurrences.push({ start, end });
       }
     },
@@ -24,36 +28,69 @@ function findWordOccurrences(key: string, wordKeys: string[]): TextRange[] {
   return occurrences;
 }
 
-function isPhrase(key: string, words: TextRange[], wordKeys: string[]): boolean {
-  return words.every(({ start, end }, index) => {
-    const previous = words[index - 1];
-    const isAdjacent = !previous || isPhraseGap(key, previous.end, start);
-    return isAdjacent && key.slice(start, end) === wordKeys[index];
-  });
+/** True for a mark or a joiner, which belongs to a word or not depending on its neighbours. */
+function dependsOnContext(flags: number): boolean {
+  return (flags & WORD_START) === 0 && (flags & (WORD_PART | WORD_JOINER)) !== 0;
+}
+
+/** Whether the tokenizer reads `range`, whose text is one word, as a whole word of `key`. */
+function isWholeWord(key: string, { start, end }: TextRange): boolean {
+  const nextFlags = getFlagsAt(key, end);
+  if (nextFlags & WORD_PART) return false;
+  let contextStart = findPreviousCodePoint(key, start);
+  const previousFlags = getFlagsAt(key, contextStart);
+  if (previousFlags & WORD_START) return false;
+  if (!dependsOnContext(previousFlags | nextFlags)) return true;
+
+  while (dependsOnContext(getFlagsAt(key, contextStart))) {
+    contextStart = findPreviousCodePoint(key, contextStart);
+  }
+  contextStart = Math.max(0, contextStart);
+  return findWordRanges(key.slice(contextStart, end + LOOKAHEAD_LENGTH)).some(
+    (word) => contextStart + word.start === start && contextStart + word.end === end,
+  );
+}
+
+function findWordOccurrences(key: string, wordKey: string): TextRange[] {
+  const maxCandidateCount = Math.ceil(key.length / CODE_UNITS_PER_CANDIDATE);
+  const candidates = findSubstrings(key, wordKey, maxCandidateCount + 1);
+  return candidates.length > maxCandidateCount
+    ? scanForWord(key, wordKey)
+    : candidates.filter((candidate) => isWholeWord(key, candidate));
+}
+
+/** The end of the phrase whose first word ends at `firstWordEnd`, if `nextWordKeys` follow it. */
+function findPhraseEnd(key: string, firstWordEnd: number, nextWordKeys: string[]) {
+  let end = firstWordEnd;
+  for (const wordKey of nextWordKeys) {
+    const start = skipPhraseGap(key, end);
+    end = start + wordKey.length;
+    if (!key.startsWith(wordKey, start) || !isWholeWord(key, { start, end })) return undefined;
+  }
+  return end;
 }
 
 /** Whole-word, non-overlapping occurrences of a word or phrase. */
 export function findTermMatches(text: string, term: string): TextRange[] {
-  const wordKeys = splitIntoWordKeys(term);
-  if (wordKeys.length === 0) return [];
+  const [firstWordKey, ...nextWordKeys] = splitIntoWordKeys(term);
+  if (firstWordKey === undefined) return [];
 
   const folded = foldText(text);
-  const occurrences = findWordOccurrences(folded.key, wordKeys);
   const matches: TextRange[] = [];
-  for (let index = 0; index < occurrences.length; index++) {
-    const first = occurrences[index];
-    const last = occurrences[index + wordKeys.length - 1];
-    if (!first || !last) break;
-    if (isPhrase(folded.key, occurrences.slice(index, index + wordKeys.length), wordKeys)) {
-      matches.push({ start: first.start, end: last.end });
-      index += wordKeys.length - 1;
-    }
-  }
+  let previousEnd = 0;
+  findWordOccurrences(folded.key, firstWordKey).forEach((firstWord) => {
+    if (firstWord.start < previousEnd) return;
+    const end = findPhraseEnd(folded.key, firstWord.end, nextWordKeys);
+    if (end === undefined) return;
+    matches.push({ start: firstWord.start, end });
+    previousEnd = end;
+  });
   return mapToOriginalRanges(folded, matches);
 }
 
 /** Whole-word occurrences of `word`; 0 unless the entry holds exactly one word. */
 export function countWordOccurrences(text: string, word: string): number {
-  const wordKeys = splitIntoWordKeys(word);
-  return wordKeys.length === 1 ? findWordOccurrences(foldText(text).key, wordKeys).length : 0;
+  const [wordKey, ...nextWordKeys] = splitIntoWordKeys(word);
+  if (wordKey === undefined || nextWordKeys.length > 0) return 0;
+  return findWordOccurrences(foldText(text).key, wordKey).length;
 }

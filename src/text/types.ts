@@ -17,8 +17,7 @@ export type EditedRange = { start: number; previousEnd: number; nextEnd: number 
 
 export type SentenceRange = TextRange & { wordCount: number };
 
-/** `matchIndex` indexes the full match list, and is null for plain text. */
-export type TextSegment = TextRange & { matchIndex: number | null };
+export type TextSegment = TextRange & { isMatch: boolean };
 
 export type WordFrequencies = { topWords: TermCount[]; uniqueWordCount: number };
 

@@ -1,4 +1,4 @@
-import { createCommonWordTest } from './commonWords';
+import { createCommonWordPredicate } from './commonWords';
 import { foldText } from './foldText';
 import type { TermCount, WordFrequencies } from './types';
 import { buildVocabulary, getSpelling, type Vocabulary, type VocabularyEntry } from './vocabulary';
@@ -39,7 +39,7 @@ function narrowTie(entries: VocabularyEntry[]): VocabularyEntry[] {
 }
 
 /** The entries whose count reaches the top list, including those that tie for its last row. */
-function selectFinalists(vocabulary: Vocabulary, isExcluded: (key: string) => boolean) {
+function selectCandidates(vocabulary: Vocabulary, isExcluded: (key: string) => boolean) {
   const topCounts: number[] = [];
   const candidates: VocabularyEntry[] = [];
   let minCount = 0;
@@ -60,10 +60,10 @@ function compareTermCounts(a: TermCount, b: TermCount): number {
   return b.count - a.count || a.word.localeCompare(b.word);
 }
 
-/** Only finalists are collated, because `localeCompare` is a platform call on phones. */
-function rankFinalists(textSpelling: string, finalists: VocabularyEntry[]): TermCount[] {
+/** Only candidates are collated, because `localeCompare` is a platform call on phones. */
+function rankCandidates(textSpelling: string, candidates: VocabularyEntry[]): TermCount[] {
   const topWords: TermCount[] = [];
-  for (const entry of finalists) {
+  for (const entry of candidates) {
     const termCount = { word: getSpelling(textSpelling, entry), count: entry.count };
     insertBounded(topWords, termCount, compareTermCounts);
   }
@@ -73,8 +73,8 @@ function rankFinalists(textSpelling: string, finalists: VocabularyEntry[]): Term
 export function computeWordFrequencies(text: string): WordFrequencies {
   const { key, spelling } = foldText(text);
   const vocabulary = buildVocabulary(key);
-  const finalists = selectFinalists(vocabulary, () => false);
-  return { topWords: rankFinalists(spelling, finalists), uniqueWordCount: vocabulary.size };
+  const candidates = selectCandidates(vocabulary, () => false);
+  return { topWords: rankCandidates(spelling, candidates), uniqueWordCount: vocabulary.size };
 }
 
 export function computeTopWords(text: string): TermCount[] {
@@ -85,5 +85,8 @@ export function computeTopWords(text: string): TermCount[] {
 export function computeKeyWords(text: string): TermCount[] {
   const { key, spelling } = foldText(text);
   const vocabulary = buildVocabulary(key);
-  return rankFinalists(spelling, selectFinalists(vocabulary, createCommonWordTest(vocabulary)));
+  return rankCandidates(
+    spelling,
+    selectCandidates(vocabulary, createCommonWordPredicate(vocabulary)),
+  );
 }

@@ -1,6 +1,8 @@
-import { CharacterFlag, skipFlagged } from './characterFlags';
+import { CharacterFlag, getFlagsAt } from './characterFlags';
 import { scanText } from './scanText';
 import type { TextRange } from './types';
+
+const { WHITESPACE, LINE_BREAK } = CharacterFlag;
 
 export function findWordRanges(text: string): TextRange[] {
   const ranges: TextRange[] = [];
@@ -8,8 +10,15 @@ export function findWordRanges(text: string): TextRange[] {
   return ranges;
 }
 
-/** Consecutive words belong to one phrase when only whitespace separates them. */
+/** The first offset from `start` that is a line break or not whitespace. */
+export function skipPhraseGap(text: string, start: number): number {
+  let offset = start;
+  while ((getFlagsAt(text, offset) & (WHITESPACE | LINE_BREAK)) === WHITESPACE) offset++;
+  return offset;
+}
+
+/** Consecutive words belong to one phrase when only whitespace within a line separates them. */
 export function isPhraseGap(text: string, previousWordEnd: number, wordStart: number): boolean {
   const isSingleSpace = wordStart === previousWordEnd + 1 && text[previousWordEnd] === ' ';
-  return isSingleSpace || skipFlagged(text, previousWordEnd, CharacterFlag.WHITESPACE) >= wordStart;
+  return isSingleSpace || skipPhraseGap(text, previousWordEnd) >= wordStart;
 }

@@ -55,6 +55,11 @@ const results: CaseResult[] = [
     expected: ['red', 'sky', 'fell', 'rose'],
   },
   {
+    name: 'computeKeyWords: numbers',
+    actual: engine.computeKeyWords('१. आम २. आम'),
+    expected: [{ word: 'आम', count: 2 }],
+  },
+  {
     name: 'computeTopPhrases',
     actual: engine.computeTopPhrases(PROSE),
     expected: [{ word: 'the red sky', count: 2 }],
@@ -73,8 +78,8 @@ const results: CaseResult[] = [
     name: 'splitIntoSegments',
     actual: engine.splitIntoSegments('किता', { start: 0, end: 4 }, [{ start: 0, end: 1 }]),
     expected: [
-      { start: 0, end: 2, matchIndex: 0 },
-      { start: 2, end: 4, matchIndex: null },
+      { start: 0, end: 2, isMatch: true },
+      { start: 2, end: 4, isMatch: false },
     ],
   },
   {

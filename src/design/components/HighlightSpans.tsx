@@ -1,7 +1,7 @@
 import { memo, useMemo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
-import { splitIntoSegments, type TextRange } from '@/text';
+import { doRangesOverlap, splitIntoSegments, type TextRange } from '@/text';
 
 import { useDesignTheme } from '../theme';
 
@@ -28,11 +28,11 @@ export function HighlightSpans({ text, range, matches, activeIndex }: HighlightS
   );
   const activeMatch = activeIndex === undefined ? undefined : matches[activeIndex];
 
-  return splitIntoSegments(text, range, matches).map(({ start, end, matchIndex }, index) => {
+  return splitIntoSegments(text, range, matches).map(({ start, end, isMatch }, index) => {
     const segmentText = text.slice(start, end);
-    if (matchIndex === null) return segmentText;
+    if (!isMatch) return segmentText;
     // Matches within one grapheme cluster share a segment, so the test is by range, not by index.
-    const isActive = activeMatch && activeMatch.start < end && activeMatch.end > start;
+    const isActive = activeMatch && doRangesOverlap(activeMatch, { start, end });
     return (
       <MemoizedText
         key={index}

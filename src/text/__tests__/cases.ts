@@ -82,7 +82,22 @@ export const MATCH_CASES = [
   createMatchCase('significant accent', 'né ne\u0301 ne', 'ne', '7-9'),
   createMatchCase('offset after a letter that normalization expands', '\u095bरा ok', 'ok', '4-6'),
   createMatchCase('decomposed Hangul', '\u1112\u1161\u11ab글', '한', '0-3'),
+  createMatchCase('precomposed nukta letter before a vowel sign', '\u095bिं', '\u095b', '0-1'),
+  createMatchCase('vowel sign after a precomposed nukta letter', 'প\u09dcি', 'ি', '2-3'),
+  createMatchCase('nukta forms', '\u095b ज\u093c', '\u095b', '0-1', '2-4'),
+  createMatchCase('significant nukta', '\u095b ज\u093c ज', 'ज', '5-6'),
+  createMatchCase('letter before reordered marks', 'q\u0307\u0323', 'q', '0-1'),
+  createMatchCase('part of reordered marks', 'e\u0301\u0323 ẹ', 'ẹ', '4-5'),
+  createMatchCase('part of a character that normalization expands', '\ufb2a ש', 'ש', '2-3'),
   createMatchCase('emoji', 'a😀b😀', '😀', '1-3', '4-6'),
+  createMatchCase('halves of two flags', '🇹🇷🇺🇸🇷🇺', '🇷🇺', '8-12'),
+  createMatchCase('flag that overlaps halves of two flags', '🇩🇪🇪🇪', '🇪🇪', '4-8'),
+  createMatchCase('member of an emoji family', '👩‍👩‍👧 👩', '👩', '9-11'),
+  createMatchCase('whole emoji family', '👩‍👩‍👧', '👩‍👩‍👧', '0-8'),
+  createMatchCase('emoji with a skin tone', '👍🏽👍', '👍', '4-6'),
+  createMatchCase('digit of a keycap', '1\ufe0f\u20e3 1', '1', '4-5'),
+  createMatchCase('joiner inside and outside an emoji', '👩‍👧 क्\u200dष', '\u200d', '8-9'),
+  createMatchCase('half of a surrogate pair', '𝒜', '\ud835'),
 ];
 
 function createTopWordsCase(name: string, text: string, ...rows: [string, number][]) {

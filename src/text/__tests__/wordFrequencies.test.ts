@@ -73,7 +73,15 @@ describe('computeKeyWords', () => {
     ]);
   });
 
-  test('omits numbers', () => {
-    expect(computeKeyWords('1. figs 2. figs')).toEqual([{ word: 'figs', count: 2 }]);
+  test.each([
+    ['ASCII numbers', '1. figs 2. figs', 'figs'],
+    ['Devanagari numbers', '१. आम २. आम १. है', 'आम'],
+    ['number ranges', '10-12 figs ٣-٤ figs', 'figs'],
+  ])('omits %s', (_name, text, word) => {
+    expect(computeKeyWords(text)).toEqual([{ word, count: 2 }]);
+  });
+
+  test('keeps a word that starts with a digit', () => {
+    expect(computeKeyWords('3D')).toEqual([{ word: '3d', count: 1 }]);
   });
 });

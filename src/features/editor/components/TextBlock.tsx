@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { HighlightSpans, spacing } from '@/design';
 import { useEditor } from '@/store/editor/EditorStoreContext';
 import { getActiveMatch } from '@/store/editor/searchState';
-import { detectTextDirection, type TextRange } from '@/text';
+import { detectTextDirection, doRangesOverlap, type TextRange } from '@/text';
 
 import { BlockText } from './BlockText';
 import { WordTapLayer } from './WordTapLayer';
@@ -15,7 +15,7 @@ export function TextBlock({ text, block, onPress }: TextBlockProps) {
   // Only the blocks that gain or lose the active match render when it moves.
   const activeIndex = useEditor(({ search }) => {
     const match = getActiveMatch(search);
-    const isInBlock = match && match.start < block.end && match.end > block.start;
+    const isInBlock = match && doRangesOverlap(match, block);
     return isInBlock ? search.activeIndex : undefined;
   });
   const isRightToLeft = detectTextDirection(text.slice(block.start, block.end)) === 'rtl';
