@@ -9,6 +9,7 @@ const TEST_FILES = ['**/__tests__/**'];
 
 /** Each directory of src/, with the other directories of src/ that it may import. */
 const ALLOWED_IMPORTS_BY_LAYER = {
+  navigation: ['shared', 'design', 'store', 'services', 'text'],
   features: ['shared', 'design', 'store', 'services', 'cards', 'text', 'utilities'],
   shared: ['design', 'store', 'services', 'cards', 'text', 'utilities'],
   design: ['text', 'utilities'],
@@ -172,12 +173,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: [
-      'src/design/theme.ts',
-      'src/design/theme/**',
-      'src/cards/**/*{pdf,Pdf}*.ts',
-      'src/cards/pdf/**',
-    ],
+    files: ['src/design/theme/**'],
     ignores: TEST_FILES,
     rules: { 'no-restricted-syntax': ['error', ...restrictedSyntax] },
   },

@@ -10,6 +10,10 @@ textarea,
   outline: none;
 }
 
+::selection {
+  background: #4361ee4d;
+}
+
 /* Each paragraph takes its own direction, as in a native text view. */
 textarea,
 [dir='auto'] {

@@ -21,11 +21,12 @@ function loadPrintFrame(html: string): Promise<HTMLIFrameElement> {
 
 /** Opens the browser's print dialog, which offers "Save as PDF". */
 export const browserPdfExporter: PdfExporter = {
-  async exportPdf(content, paperSize) {
+  async exportPdf(content, paperSize, onRendered) {
     const frame = await loadPrintFrame(buildPdfHtml(content, { paperSize, hasCssMargins: true }));
     if (!frame.contentWindow) {
       throw new Error('The print frame has no contentWindow');
     }
+    onRendered?.();
     // The dialog names the file after the top-level document.
     const pageTitle = document.title;
     document.title = content.title;

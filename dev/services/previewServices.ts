@@ -4,7 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import type { Services } from '@/services';
 import { clipboard } from '@/services/clipboard';
 import { createKeyValueCardStore } from '@/services/storage/createKeyValueCardStore';
-import { createKeyValueSettingsStore } from '@/services/storage/createKeyValueSettingsStore';
+import { createKeyValueSettingsStorage } from '@/services/storage/createKeyValueSettingsStorage';
 
 import { browserFileService } from './browserFileService';
 import { browserPdfExporter } from './browserPdfExporter';
@@ -14,13 +14,13 @@ const VIBRATION_DURATION_MS = 10;
 
 export const previewServices: Services = {
   cardStore: createKeyValueCardStore(AsyncStorage),
-  settingsStore: createKeyValueSettingsStore(AsyncStorage),
+  settingsStorage: createKeyValueSettingsStorage(AsyncStorage),
   pdfExporter: browserPdfExporter,
   clipboard,
   textSharer: browserTextSharer,
   files: browserFileService,
   haptics: {
-    trigger() {
+    triggerFeedback() {
       // Chromium logs an error for a vibration before the first user gesture.
       if ('vibrate' in navigator && navigator.userActivation.hasBeenActive) {
         navigator.vibrate(VIBRATION_DURATION_MS);

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { buildCard } from '../../test/factories';
 import {
   buildRecords,
@@ -31,6 +33,8 @@ const japaneseCard = {
   title: '朝の散歩 🐈',
   body: '今朝は早く起きて、川沿いを歩いた。猫が橋の上で寝ていた。👩‍👩‍👧\n\n帰り道にも、同じ猫がいた。',
 };
+
+const backupContent = readFileSync(`${__dirname}/../../test/fixtures/version1/backup.json`);
 
 /** Each step is an async function of the page. */
 function chainSteps(...steps) {
@@ -86,6 +90,12 @@ export const screenStates = {
   'list-menu': chainSteps(openList, openRowMenu),
   'list-toast-duplicated': chainSteps(openList, runRowAction('Duplicate')),
   'list-toast-failure': chainSteps(openList, failStorageWrites, runRowAction('Duplicate')),
+  'list-toast-delete-failed': chainSteps(
+    openList,
+    failStorageWrites,
+    runRowAction('Delete'),
+    pressButton('Delete'),
+  ),
   'dialog-new-card': chainSteps(openList, pressButton('Add card')),
   'dialog-title-too-long': chainSteps(
     openList,
@@ -127,6 +137,33 @@ export const screenStates = {
     failStorageWrites,
     (page) => getCardText(page).press('A'),
     waitForText("Couldn't save"),
+  ),
+  'list-save-failure': chainSteps(
+    openEssay,
+    failStorageWrites,
+    (page) => getCardText(page).press('A'),
+    pressButton('Back'),
+    waitForText("Couldn't save"),
+  ),
+  'editor-toast-copy-failed': chainSteps(
+    openEssay,
+    (page) =>
+      page.evaluate(() => {
+        navigator.clipboard.writeText = document.execCommand = () => {
+          throw new Error('Simulated clipboard failure');
+        };
+      }),
+    runAction('Copy'),
+    waitForText("Couldn't copy"),
+  ),
+  'editor-toast-share-failed': chainSteps(
+    openEssay,
+    (page) =>
+      page.evaluate(() => {
+        navigator.share = () => Promise.reject(new Error('Simulated share failure'));
+      }),
+    runAction('Share'),
+    waitForText("Couldn't share"),
   ),
   'editor-toast-copied': chainSteps(openEssay, runAction('Copy')),
   'editor-toast-nothing-to-copy': chainSteps(openEditor({}), runAction('Copy')),
@@ -175,6 +212,12 @@ export const screenStates = {
   'advanced-rules': chainSteps(openAdvanced, pressButton('How counts work'), scrollToText('Help')),
   settings: openSettings,
   'settings-about': chainSteps(openSettings, scrollToText('About')),
+  'settings-toast-failure': chainSteps(openSettings, failStorageWrites, pressChip('Dark')),
+  'dialog-restore-report': chainSteps(
+    openSettings,
+    (page) => pickFiles(page, 'Restore from backup', { 'backup.json': backupContent }),
+    waitForText('restored'),
+  ),
   'dialog-import-report': chainSteps(
     openSettings,
     (page) =>
@@ -185,6 +228,21 @@ export const screenStates = {
     openSettings,
     (page) => pickFiles(page, 'Restore from backup', { 'recipes.json': '{}' }),
     waitForText("Couldn't restore"),
+  ),
+  crash: chainSteps(
+    openList,
+    (page) =>
+      page.evaluate(() => {
+        // React logs the error that it catches, and that error is the purpose of this state.
+        console.error = () => {};
+        const createElement = document.createElement.bind(document);
+        document.createElement = (tagName) => {
+          if (tagName === 'textarea') throw new Error('Simulated render failure');
+          return createElement(tagName);
+        };
+      }),
+    (page) => page.getByTestId('card-row').first().click(),
+    waitForText('Something went wrong'),
   ),
   'card-not-found': chainSteps((page) => page.goto('/card/missing'), waitForText('Card not found')),
   'route-not-found': chainSteps((page) => page.goto('/missing'), waitForText('Nothing here')),

@@ -107,6 +107,7 @@ describe('acceptance checks', () => {
     expect(services.pdfExporter.exportPdf).toHaveBeenCalledWith(
       { title: 'Essay', body: 'Text' },
       'letter',
+      expect.any(Function),
     );
   });
 

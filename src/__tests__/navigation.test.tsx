@@ -14,7 +14,7 @@ import {
 } from '@test/userActions';
 import * as formatCountModule from '@/utilities/formatCount';
 
-describe('unknown addresses', () => {
+describe('unknown routes', () => {
   test.each([
     ['/card/missing', 'Card not found'],
     ['/card/missing/advanced', 'Card not found'],
@@ -26,7 +26,7 @@ describe('unknown addresses', () => {
     expect(getButton('Add card')).toBeOnTheScreen();
   });
 
-  test('a card address reports a storage failure rather than a missing card', async () => {
+  test('a card route reports a storage failure rather than a missing card', async () => {
     const services = createFakeServices();
     services.storage.shouldFailReads = true;
     await renderApplication(services, '/card/any');

@@ -1,4 +1,7 @@
+import { screen } from '@testing-library/react-native';
+
 import { buildCard } from '@test/factories';
+import { changeAppState } from '@test/nativeMocks';
 import { advanceTime, renderWithCards } from '@test/renderApplication';
 import { openRow, pressButton, typeText } from '@test/userActions';
 import * as cardListScreen from '@/features/card-list/CardListScreen';
@@ -57,4 +60,16 @@ test("the editor and the list reuse an unchanged card's counts", async () => {
   await openRow();
   await pressButton('Back');
   expect(computeTextCounts).toHaveBeenCalledTimes(1);
+});
+
+test("a render of the hidden list does not rewind the editor's counts", async () => {
+  await renderWithCards([buildCard({ body: 'word '.repeat(5_000) })]);
+  await openRow();
+  await advanceTime(400);
+  typeText('one two');
+  await advanceTime(200);
+  await changeAppState('active');
+  await advanceTime(200);
+  typeText('s');
+  expect(screen.getByText('Words 5,002')).toBeOnTheScreen();
 });

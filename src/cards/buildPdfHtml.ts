@@ -29,16 +29,14 @@ body {
 h1, p { margin: 0; white-space: pre-wrap; overflow-wrap: break-word; tab-size: 4; }
 h1 { margin-bottom: 14pt; font-size: 22pt; font-weight: 800; line-height: 1.25; }`;
 
-function escapeHtml(text: string): string {
-  return text
-    .replaceAll('&', '&amp;')
-    .replaceAll('<', '&lt;')
-    .replaceAll('>', '&gt;')
-    .replaceAll('"', '&quot;');
+const ENTITY_NAMES: Record<string, string> = { '&': 'amp', '<': 'lt', '>': 'gt', '"': 'quot' };
+
+function encodeMarkupCharacters(text: string): string {
+  return text.replace(/[&<>"]/g, (character) => `&${ENTITY_NAMES[character]};`);
 }
 
 function buildTextElement(tagName: 'h1' | 'p', text: string): string {
-  return `<${tagName} dir="${detectTextDirection(text)}">${escapeHtml(text)}</${tagName}>`;
+  return `<${tagName} dir="${detectTextDirection(text)}">${encodeMarkupCharacters(text)}</${tagName}>`;
 }
 
 function buildLineElement(line: string): string {
@@ -58,7 +56,7 @@ export function buildPdfHtml({ title, body }: PdfContent, pageOptions: PdfPageOp
 <head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
-<title>${escapeHtml(title)}</title>
+<title>${encodeMarkupCharacters(title)}</title>
 <style>
 ${buildPageRule(pageOptions)}${TEXT_STYLES}
 </style>

@@ -24,7 +24,7 @@ function convertToAsciiDigits(input: string): string {
 
 export function parseTargetAmount(
   input: string,
-  unit: LengthTarget['unit'] = 'characters',
+  unit: LengthTarget['unit'],
 ): { amount: number } | { errorMessage: string } {
   const numberText = convertToAsciiDigits(input).trim();
   if (!WHOLE_NUMBER_PATTERN.test(numberText)) {

@@ -7,12 +7,12 @@ import { fileService } from './files/fileService';
 import { haptics } from './haptics';
 import { pdfExporter } from './pdfExporter';
 import { createKeyValueCardStore } from './storage/createKeyValueCardStore';
-import { createKeyValueSettingsStore } from './storage/createKeyValueSettingsStore';
+import { createKeyValueSettingsStorage } from './storage/createKeyValueSettingsStorage';
 import { textSharer } from './textSharer';
 
 export const deviceServices: Services = {
   cardStore: createKeyValueCardStore(AsyncStorage),
-  settingsStore: createKeyValueSettingsStore(AsyncStorage),
+  settingsStorage: createKeyValueSettingsStorage(AsyncStorage),
   pdfExporter,
   clipboard,
   textSharer,

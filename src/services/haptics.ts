@@ -25,7 +25,7 @@ function playFeedback(event: HapticEvent): Promise<void> {
 }
 
 export const haptics: HapticsService = {
-  trigger(event) {
+  triggerFeedback(event) {
     // Feedback is optional: Android 10 and earlier reject Confirm and Reject, for example.
     playFeedback(event).catch(() => undefined);
   },

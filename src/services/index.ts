@@ -12,14 +12,15 @@ export interface CardStore {
   remove(cardId: string): Promise<void>;
 }
 
-export interface SettingsStore {
+export interface SettingsStorage {
   load(): Promise<Settings>;
   /** Resolves to the stored result. Rejects if the record has a newer schema version. */
   update(changes: SettingsChanges): Promise<Settings>;
 }
 
 export interface PdfExporter {
-  exportPdf(content: PdfContent, paperSize: PaperSize): Promise<void>;
+  /** Calls `onRendered` between writing the file and opening the sheet. */
+  exportPdf(content: PdfContent, paperSize: PaperSize, onRendered?: () => void): Promise<void>;
 }
 
 export interface ClipboardService {
@@ -50,13 +51,13 @@ export interface FileService {
 export type HapticEvent = 'longPress' | 'goalReached' | 'limitRefused' | 'delete';
 
 export interface HapticsService {
-  trigger(event: HapticEvent): void;
+  triggerFeedback(event: HapticEvent): void;
 }
 
 /** A method that opens a system sheet rejects on failure and resolves on cancel. */
 export interface Services {
   cardStore: CardStore;
-  settingsStore: SettingsStore;
+  settingsStorage: SettingsStorage;
   pdfExporter: PdfExporter;
   clipboard: ClipboardService;
   textSharer: TextSharer;

@@ -32,13 +32,14 @@ function buildPrintOptions(content: PdfContent, paperSize: PaperSize): FilePrint
 }
 
 export const pdfExporter: PdfExporter = {
-  exportPdf: (content, paperSize) =>
+  exportPdf: (content, paperSize, onRendered) =>
     shareFile({
       fileName: buildFileName(content.title, 'pdf'),
       mimeType: 'application/pdf',
       async writeContent(file) {
         const { uri } = await printToFileAsync(buildPrintOptions(content, paperSize));
         await new File(uri).move(file, { overwrite: true });
+        onRendered?.();
       },
     }),
 };

@@ -9,7 +9,7 @@ export function LoadFailureMessage() {
       icon={WarningCircleIcon}
       tone="error"
       title="Couldn't open your cards"
-      description="This phone's storage didn't respond. Inktally hasn't changed anything."
+      description="Inktally couldn't read them from this phone's storage, and hasn't changed or deleted anything."
       action={{ label: 'Try again', onPress: loadCards }}
     />
   );

@@ -4,7 +4,7 @@ import { formatCount, formatQuantity } from '@/utilities/formatCount';
 
 const singularUnitNames = { words: 'word', letters: 'letter', characters: 'character' };
 
-export function formatTargetQuantity(count: number, unit: LengthTarget['unit']): string {
+function formatTargetQuantity(count: number, unit: LengthTarget['unit']): string {
   return formatQuantity(count, singularUnitNames[unit]);
 }
 

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { parseCardRecord, serializeCardRecord, type Card } from '@/cards';
 import type { Services } from '@/services';
 import { buildCardKey, createKeyValueCardStore } from '@/services/storage/createKeyValueCardStore';
-import { createKeyValueSettingsStore } from '@/services/storage/createKeyValueSettingsStore';
+import { createKeyValueSettingsStorage } from '@/services/storage/createKeyValueSettingsStorage';
 
 import { createFakeStorage, type FakeStorage } from './createFakeStorage';
 
@@ -20,7 +20,7 @@ export function createFakeServices(initialCards: Card[] = []): FakeServices {
     storage.records.set(buildCardKey(card.id), serializeCardRecord(card));
   }
   const cardStore = createKeyValueCardStore(storage);
-  const settingsStore = createKeyValueSettingsStore(storage);
+  const settingsStorage = createKeyValueSettingsStorage(storage);
 
   const services: Services = {
     cardStore: {
@@ -28,7 +28,10 @@ export function createFakeServices(initialCards: Card[] = []): FakeServices {
       save: jest.fn(cardStore.save),
       remove: jest.fn(cardStore.remove),
     },
-    settingsStore: { load: jest.fn(settingsStore.load), update: jest.fn(settingsStore.update) },
+    settingsStorage: {
+      load: jest.fn(settingsStorage.load),
+      update: jest.fn(settingsStorage.update),
+    },
     pdfExporter: { exportPdf: jest.fn().mockResolvedValue(undefined) },
     clipboard: { copyText: jest.fn().mockResolvedValue(undefined) },
     textSharer: { shareText: jest.fn().mockResolvedValue(undefined) },
@@ -39,7 +42,7 @@ export function createFakeServices(initialCards: Card[] = []): FakeServices {
       pickBackupFile: jest.fn().mockResolvedValue(undefined),
       deleteTemporaryFiles: jest.fn().mockResolvedValue(undefined),
     },
-    haptics: { trigger: jest.fn() },
+    haptics: { triggerFeedback: jest.fn() },
     createId: jest.fn(() => randomUUID()),
   };
 

@@ -13,7 +13,7 @@ describe('parseTargetAmount', () => {
     ['۱۵۰۰', 1500],
     ['१५००', 1500],
   ])('reads %j as %i', (input, amount) => {
-    expect(parseTargetAmount(input)).toEqual({ amount });
+    expect(parseTargetAmount(input, 'characters')).toEqual({ amount });
   });
 
   it.each([
@@ -31,17 +31,19 @@ describe('parseTargetAmount', () => {
     '10²',
     '½',
   ])('asks for a whole number instead of guessing at %j', (input) => {
-    expect(parseTargetAmount(input)).toEqual({
+    expect(parseTargetAmount(input, 'characters')).toEqual({
       errorMessage: 'Enter a whole number, such as 500 or 1,500',
     });
   });
 
   it('explains zero', () => {
-    expect(parseTargetAmount('0')).toEqual({ errorMessage: 'Enter a number above 0' });
+    expect(parseTargetAmount('0', 'characters')).toEqual({
+      errorMessage: 'Enter a number above 0',
+    });
   });
 
   it('explains more characters than a card holds', () => {
-    expect(parseTargetAmount('200,001')).toEqual({
+    expect(parseTargetAmount('200,001', 'characters')).toEqual({
       errorMessage: 'A card holds at most 200,000 characters',
     });
   });

@@ -3,7 +3,7 @@ import { AccessibilityInfo, Text } from 'react-native';
 
 import { DesignProvider } from '../DesignProvider';
 import { useDesignTheme } from '../theme';
-import { darkColors, lightColors } from '../theme/colors';
+import { darkColorRoles, lightColorRoles } from '../theme/colors';
 
 function computeLuminance(hexColor) {
   const [red, green, blue] = hexColor.match(/\w\w/g).map((hexChannel) => {
@@ -34,8 +34,8 @@ const rolePairs = Object.entries(backgroundsByTextRole).flatMap(([textRole, back
 );
 
 describe.each([
-  ['light', lightColors],
-  ['dark', darkColors],
+  ['light', lightColorRoles],
+  ['dark', darkColorRoles],
 ])('the %s theme', (_name, colors) => {
   test.each(rolePairs)('%s on %s has a contrast of at least 4.5', (textRole, backgroundRole) => {
     expect(computeContrastRatio(colors[textRole], colors[backgroundRole])).toBeGreaterThanOrEqual(

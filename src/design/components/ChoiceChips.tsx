@@ -1,6 +1,7 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_TARGET_SIZE, radii, spacing, useDesignTheme } from '../theme';
+import { useIsCompactLayout } from '../useIsCompactLayout';
 import { PressScale } from './PressScale';
 import { ThemedText } from './ThemedText';
 
@@ -20,6 +21,7 @@ export function ChoiceChips<Value extends string>({
   onSelect,
 }: ChoiceChipsProps<Value>) {
   const { colors } = useDesignTheme();
+  const isCompact = useIsCompactLayout();
   const selectedStyle = {
     backgroundColor: colors.inverseSurface,
     borderColor: colors.inverseSurface,
@@ -41,7 +43,11 @@ export function ChoiceChips<Value extends string>({
             {({ pressed }) => (
               <PressScale
                 isPressed={pressed}
-                style={[styles.chip, isSelected ? selectedStyle : { borderColor: colors.outline }]}
+                style={[
+                  styles.chip,
+                  isCompact && styles.compactChip,
+                  isSelected ? selectedStyle : { borderColor: colors.outline },
+                ]}
               >
                 <ThemedText
                   variant="control"
@@ -67,4 +73,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.full,
   },
+  compactChip: { paddingHorizontal: 10 },
 });

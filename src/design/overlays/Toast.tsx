@@ -7,14 +7,14 @@ import { CheckCircleIcon, InfoIcon, WarningCircleIcon } from '../icons';
 import { iconSizes, radii, spacing, useDesignTheme } from '../theme';
 import { CurrentToastContext } from './ToastProvider';
 
-const toneIcons = { success: CheckCircleIcon, info: InfoIcon, error: WarningCircleIcon };
+const severityIcons = { success: CheckCircleIcon, info: InfoIcon, error: WarningCircleIcon };
 
 /** Draws the current toast. `ToastProvider` announces it and times it. */
 export function Toast({ bottomOffset }: { bottomOffset: number }) {
   const toast = use(CurrentToastContext);
   const { colors, shadows } = useDesignTheme();
   if (!toast) return null;
-  const ToneIcon = toneIcons[toast.tone];
+  const SeverityIcon = severityIcons[toast.severity];
 
   return (
     <Snackbar
@@ -28,7 +28,7 @@ export function Toast({ bottomOffset }: { bottomOffset: number }) {
       onDismiss={() => undefined}
     >
       <View style={styles.row}>
-        <ToneIcon size={iconSizes.field} weight="fill" color={colors.inverseOnSurface} />
+        <SeverityIcon size={iconSizes.field} weight="fill" color={colors.inverseOnSurface} />
         <ThemedText variant="toast" color="inverseOnSurface" style={styles.message}>
           {toast.message}
         </ThemedText>

@@ -5,17 +5,17 @@ import { useRequiredContext } from '@/utilities/useRequiredContext';
 
 const TOAST_DURATION_MS = 2600;
 
-export type ToastTone = 'success' | 'info' | 'error';
-type ToastContent = { message: string; tone: ToastTone };
-type ShowToast = (message: string, tone: ToastTone) => void;
+export type ToastSeverity = 'success' | 'info' | 'error';
+type ToastContent = { message: string; severity: ToastSeverity };
+type ShowToast = (message: string, severity: ToastSeverity) => void;
 
 export const CurrentToastContext = createContext<ToastContent | undefined>(undefined);
 const ShowToastContext = createContext<ShowToast | undefined>(undefined);
 
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<ToastContent>();
-  const showToast = useCallback<ShowToast>((message, tone) => {
-    setToast({ message, tone });
+  const showToast = useCallback<ShowToast>((message, severity) => {
+    setToast({ message, severity });
     AccessibilityInfo.announceForAccessibility(message);
   }, []);
 

@@ -1,5 +1,5 @@
 /** Colour roles, named as in Material 3 so that Paper's components read the same palette. */
-export const lightColors = {
+export const lightColorRoles = {
   background: '#F5F4F0',
   surface: '#FFFFFF',
   surfaceVariant: '#F2F1ED',
@@ -28,10 +28,10 @@ export const lightColors = {
   backdrop: '#00000085',
 };
 
-export type ColorRole = keyof typeof lightColors;
-export type ThemeColors = Record<ColorRole, string>;
+export type ColorRole = keyof typeof lightColorRoles;
+export type ColorsByRole = Record<ColorRole, string>;
 
-export const darkColors: ThemeColors = {
+export const darkColorRoles: ColorsByRole = {
   background: '#0F0F17',
   surface: '#1A1A26',
   surfaceVariant: '#252535',

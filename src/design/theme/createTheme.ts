@@ -1,13 +1,13 @@
 import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
 
-import { darkColors, lightColors, type ThemeColors } from './colors';
+import { darkColorRoles, lightColorRoles, type ColorsByRole } from './colors';
 import { darkShadows, lightShadows, type ThemeShadows } from './shadows';
 
-export type Theme = MD3Theme & { colors: ThemeColors; shadows: ThemeShadows };
+export type Theme = MD3Theme & { colors: ColorsByRole; shadows: ThemeShadows };
 
 export function createTheme(isDark: boolean, isMotionReduced: boolean): Theme {
   const paperTheme = isDark ? MD3DarkTheme : MD3LightTheme;
-  const colors = isDark ? darkColors : lightColors;
+  const colors = isDark ? darkColorRoles : lightColorRoles;
   return {
     ...paperTheme,
     animation: { scale: isMotionReduced ? 0 : 1 },

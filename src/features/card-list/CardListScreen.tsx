@@ -49,6 +49,12 @@ export function CardListScreen() {
   const newestCard = cards[0];
   useEffect(() => listRef.current?.scrollToTop(), [newestCard]);
 
+  function startNewCard() {
+    // A query would hide the new card.
+    setQuery('');
+    setIsCreatingCard(true);
+  }
+
   return (
     <Screen toastClearance={ADD_BUTTON_CLEARANCE}>
       <FlashList
@@ -74,13 +80,13 @@ export function CardListScreen() {
           <View style={!hasQuery && { minHeight: height * STATUS_HEIGHT_FRACTION }}>
             <ListStatus
               hasCards={cards.length > 0}
-              onNewCard={() => setIsCreatingCard(true)}
+              onNewCard={startNewCard}
               onClearQuery={() => setQuery('')}
             />
           </View>
         }
       />
-      {loadStatus === 'loaded' && <AddCardButton onPress={() => setIsCreatingCard(true)} />}
+      {loadStatus === 'loaded' && <AddCardButton onPress={startNewCard} />}
       {isCreatingCard && <NewCardDialog onClose={() => setIsCreatingCard(false)} />}
       {overlayElement}
     </Screen>

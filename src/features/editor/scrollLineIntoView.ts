@@ -4,6 +4,8 @@ import type { TextRange } from '@/text';
 
 // A line is visible when its bottom edge is at least this far below the top of the viewport.
 const MIN_VISIBLE_OFFSET = 40;
+// The rest of the viewport may be under a toast.
+const MAX_VISIBLE_FRACTION = 0.85;
 // Where in the viewport a line that was not visible is placed.
 const TARGET_VIEWPORT_FRACTION = 0.4;
 const REQUIRED_STABLE_FRAME_COUNT = 8;
@@ -26,7 +28,9 @@ export function scrollLineIntoView(list: FlashListRef<TextRange>, line: LinePosi
     const blockTop = list.getFirstItemOffset() + (list.getLayout(line.blockIndex)?.y ?? 0);
     const lineOffset = blockTop + line.bottom;
     const offsetInViewport = lineOffset - list.getAbsoluteLastScrollOffset();
-    const isVisible = offsetInViewport >= MIN_VISIBLE_OFFSET && offsetInViewport <= viewportHeight;
+    const isVisible =
+      offsetInViewport >= MIN_VISIBLE_OFFSET &&
+      offsetInViewport <= viewportHeight * MAX_VISIBLE_FRACTION;
     if (!isVisible) {
       const offset = Math.max(0, lineOffset - viewportHeight * TARGET_VIEWPORT_FRACTION);
       list.scrollToOffset({ offset, animated: false });

@@ -11,7 +11,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 
-const { cardStore, settingsStore } = deviceServices;
+const { cardStore, settingsStorage } = deviceServices;
 
 beforeEach(() => AsyncStorage.clear());
 
@@ -25,7 +25,7 @@ describe('the stores on AsyncStorage', () => {
   it('open the settings of the version 1 fixture', async () => {
     await AsyncStorage.multiSet(Object.entries(version1Records));
 
-    expect(await settingsStore.load()).toMatchObject({
+    expect(await settingsStorage.load()).toMatchObject({
       theme: 'dark',
       textSize: 'large',
       paperSize: 'a4',
@@ -34,7 +34,7 @@ describe('the stores on AsyncStorage', () => {
 
   it('write the version 1 format', async () => {
     await Promise.all(VERSION_1_CARDS.map(cardStore.save));
-    await settingsStore.update({ theme: 'dark', textSize: 'large', paperSize: 'a4' });
+    await settingsStorage.update({ theme: 'dark', textSize: 'large', paperSize: 'a4' });
 
     const records = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
     expect(Object.fromEntries(records)).toEqual(version1Records);

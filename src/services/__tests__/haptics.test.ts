@@ -30,7 +30,7 @@ describe('haptics', () => {
     ['limitRefused', 'notificationAsync(error)', 'performAndroidHapticsAsync(reject)'],
     ['delete', 'notificationAsync(warning)', 'performAndroidHapticsAsync(context-click)'],
   ])('plays %s with a call that needs no permission', (event, ios, android) => {
-    haptics.trigger(event);
+    haptics.triggerFeedback(event);
 
     expect(listCalls()).toEqual([Platform.select({ ios, android })]);
   });

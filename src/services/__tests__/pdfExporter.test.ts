@@ -83,7 +83,7 @@ describe('pdfExporter', () => {
   it.each([
     ['printing', printToFileAsync],
     ['sharing', shareAsync],
-  ])('rejects if %s fails, and works on the next attempt', async (_, failingFunction) => {
+  ])('works again after %s has failed', async (_, failingFunction) => {
     jest.mocked(failingFunction).mockRejectedValueOnce(new Error('Native failure'));
 
     await expect(pdfExporter.exportPdf(content, 'a4')).rejects.toThrow('Native failure');
@@ -91,5 +91,13 @@ describe('pdfExporter', () => {
     await pdfExporter.exportPdf(content, 'a4');
 
     expect(shareAsync).toHaveBeenCalledTimes(1);
+  });
+
+  it('calls onRendered before the sheet opens', async () => {
+    const onRendered = jest.fn(() => jest.mocked(shareAsync).mock.calls.length);
+
+    await pdfExporter.exportPdf(content, 'a4', onRendered);
+
+    expect(onRendered).toHaveReturnedWith(0);
   });
 });

@@ -7,11 +7,10 @@ export interface CardListState {
   /** A card object keeps its identity until that card changes. */
   cardsById: ReadonlyMap<string, Card>;
   unreadableCardIds: readonly string[];
-  unreadableCardCount: number;
   /** True while the last save of any card has failed. */
   hasSaveFailure: boolean;
 
-  /** Never rejects. Does nothing once the cards are loaded, so unsaved edits are kept. */
+  /** Never rejects. Does nothing once any card is in memory, so unsaved edits are kept. */
   loadCards(): Promise<void>;
   /** Applies the edit at once and schedules an autosave. Throws above MAX_BODY_LENGTH. */
   updateCardBody(cardId: string, body: string): void;

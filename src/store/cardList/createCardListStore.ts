@@ -14,8 +14,6 @@ import { createTaskQueue } from '@/services/createTaskQueue';
 import type { CardListState, CardListStore } from './cardListState';
 import { createAutosaveTimer } from './createAutosaveTimer';
 
-export type { CardListState, CardListStore };
-
 const DUPLICATE_TITLE_SUFFIX = ' (copy)';
 
 /**
@@ -35,7 +33,6 @@ export function createCardListStore(
     loadStatus: 'loading',
     cardsById: new Map(),
     unreadableCardIds: [],
-    unreadableCardCount: 0,
     hasSaveFailure: false,
     loadCards,
     updateCardBody,
@@ -78,7 +75,7 @@ export function createCardListStore(
 
   function loadCards(): Promise<void> {
     return enqueueTask(async () => {
-      if (store.getState().loadStatus === 'loaded') {
+      if (store.getState().cardsById.size > 0) {
         return;
       }
       store.setState({ loadStatus: 'loading' });
@@ -88,7 +85,6 @@ export function createCardListStore(
           loadStatus: 'loaded',
           cardsById: new Map(cards.map((card) => [card.id, card])),
           unreadableCardIds,
-          unreadableCardCount: unreadableCardIds.length,
         });
       } catch {
         store.setState({ loadStatus: 'failed' });
@@ -106,7 +102,7 @@ export function createCardListStore(
     }
     unsavedCardIds.add(cardId);
     setCards([{ ...card, body, updatedAt: new Date().toISOString() }]);
-    autosaveTimer.schedule();
+    autosaveTimer.scheduleSave();
   }
 
   /** Writes the card's current state with `changes` applied. */
@@ -121,7 +117,7 @@ export function createCardListStore(
   }
 
   function savePendingChanges(): Promise<void> {
-    autosaveTimer.cancel();
+    autosaveTimer.cancelSave();
     return enqueueTask(async () => {
       for (const cardId of Array.from(unsavedCardIds)) {
         await writeCard(cardId).catch(() => failedCardIds.add(cardId));

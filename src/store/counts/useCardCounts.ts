@@ -1,6 +1,7 @@
-import { useEffect, useReducer } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import type { TextCounts } from '@/text';
+import { useDeferredResult } from '@/utilities/useDeferredResult';
 
 import { useStores } from '../StoresContext';
 import { MAX_SYNCHRONOUS_TEXT_LENGTH } from './textCounter';
@@ -13,18 +14,17 @@ const COUNT_DEBOUNCE_MS = 80;
  */
 export function useCardCounts(cardId: string, text: string): TextCounts | undefined {
   const counter = useStores().getCardCounter(cardId);
-  const [, requestRender] = useReducer((renderCount: number) => renderCount + 1, 0);
-  const lastResult = counter.getLastResult();
-  const isDebounced = text.length > MAX_SYNCHRONOUS_TEXT_LENGTH && lastResult?.text !== text;
 
-  useEffect(() => {
-    if (!isDebounced) return;
-    const timer = setTimeout(() => {
-      counter.countText(text);
-      requestRender();
-    }, COUNT_DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [counter, isDebounced, text]);
+  // Each `text` is counted once, so a row that still holds an old text cannot rewind the counter.
+  const countText = useCallback(() => counter.countText(text), [counter, text]);
+  const immediateCounts = useMemo(() => {
+    const isCounted = counter.getLastResult()?.text === text;
+    return isCounted || text.length <= MAX_SYNCHRONOUS_TEXT_LENGTH ? countText() : undefined;
+  }, [counter, countText, text]);
+  const deferredCounts = useDeferredResult(
+    immediateCounts ? undefined : countText,
+    COUNT_DEBOUNCE_MS,
+  );
 
-  return isDebounced ? lastResult?.counts : counter.countText(text);
+  return immediateCounts ?? deferredCounts ?? counter.getLastResult()?.counts;
 }

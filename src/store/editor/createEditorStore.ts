@@ -14,6 +14,7 @@ import {
   type HistoryStep,
 } from './editHistory';
 import type { EditorState } from './editorState';
+import { findChangeEnd } from './findChangeEnd';
 import { EMPTY_SEARCH, getActiveMatch, searchText, type SearchCriteria } from './searchState';
 
 type EditorStoreOptions = {
@@ -48,7 +49,7 @@ export function createEditorStore(options: EditorStoreOptions): StoreApi<EditorS
 
     function applyHistoryStep(step: HistoryStep | undefined) {
       if (!step) return;
-      applyText(step.text, step.history, findEditedRange(get().text, step.text).nextEnd);
+      applyText(step.text, step.history, findChangeEnd(get().text, step.text));
       requestSelection(get().selection);
     }
 

@@ -1,7 +1,7 @@
 import { countGraphemes, truncateGraphemes, type EditedRange } from '@/text';
 
-export const MAX_HISTORY_LENGTH = 100;
-export const TYPING_BURST_TIMEOUT_MS = 700;
+const MAX_HISTORY_LENGTH = 100;
+const TYPING_BURST_TIMEOUT_MS = 700;
 
 export type EditHistory = {
   past: string[];

@@ -13,19 +13,19 @@ export interface SettingsState {
 }
 
 export function createSettingsStore({
-  settingsStore,
-}: Pick<Services, 'settingsStore'>): StoreApi<SettingsState> {
+  settingsStorage,
+}: Pick<Services, 'settingsStorage'>): StoreApi<SettingsState> {
   return createStore<SettingsState>()((set) => ({
     isLoaded: false,
     settings: DEFAULT_SETTINGS,
 
     async loadSettings() {
-      const settings = await settingsStore.load().catch(() => DEFAULT_SETTINGS);
+      const settings = await settingsStorage.load().catch(() => DEFAULT_SETTINGS);
       set({ isLoaded: true, settings });
     },
 
     async updateSettings(changes) {
-      set({ settings: await settingsStore.update(changes) });
+      set({ settings: await settingsStorage.update(changes) });
     },
   }));
 }

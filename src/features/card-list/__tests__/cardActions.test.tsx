@@ -55,7 +55,7 @@ describe('row actions', () => {
   test('a long press gives haptic feedback', async () => {
     const services = await renderWithCards([card]);
     await openRowMenu(card);
-    expect(services.haptics.trigger).toHaveBeenCalledWith('longPress');
+    expect(services.haptics.triggerFeedback).toHaveBeenCalledWith('longPress');
   });
 
   test('Rename changes the title and stays on the list', async () => {

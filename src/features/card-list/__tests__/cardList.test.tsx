@@ -55,6 +55,16 @@ describe('loading', () => {
     expect(screen.getByText('Essay')).toBeOnTheScreen();
   });
 
+  test('storage that lists records but reads none can be tried again', async () => {
+    const card = buildCard();
+    const services = createFakeServices([card]);
+    services.storage.unreadableKeys.add(`card:${card.id}`);
+    await renderApplication(services);
+    services.storage.unreadableKeys.clear();
+    await pressButton('Try again');
+    expect(screen.getByText('Essay')).toBeOnTheScreen();
+  });
+
   test('unreadable storage shows an error whose Try again loads the cards', async () => {
     const services = createFakeServices([buildCard()]);
     services.storage.shouldFailReads = true;
@@ -91,6 +101,15 @@ describe('search', () => {
     await openRow();
     expect(screen.getByLabelText('Search in card')).toHaveDisplayValue('RIVER rose');
     expect(screen.getByText('1 match')).toBeOnTheScreen();
+  });
+
+  test('does not hide a new card', async () => {
+    await fillField('Search cards', 'river');
+    await pressButton('Add card');
+    await fillField('Title', 'Fresh');
+    await pressButton('Save');
+    await pressButton('Back');
+    expect(screen.getByText('Fresh')).toBeOnTheScreen();
   });
 
   test('without results offers to show all cards', async () => {

@@ -20,7 +20,7 @@ export function CardListHeader({
   query,
   onChangeQuery,
 }: CardListHeaderProps) {
-  const unreadableCardCount = useCardList((state) => state.unreadableCardCount);
+  const unreadableCardCount = useCardList((state) => state.unreadableCardIds.length);
   return (
     <View>
       <View style={styles.titleRow}>

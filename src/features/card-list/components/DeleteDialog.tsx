@@ -13,7 +13,7 @@ export function DeleteDialog({ card, onClose }: { card: Card; onClose: () => voi
     onClose();
     deleteCard(card.id).then(
       () => {
-        haptics.trigger('delete');
+        haptics.triggerFeedback('delete');
         showToast('Card deleted', 'success');
       },
       () => showToast("Couldn't delete the card, try again", 'error'),

@@ -10,8 +10,9 @@ type ListStatusProps = { hasCards: boolean; onNewCard: () => void; onClearQuery:
 /** What the list shows when it has no rows. */
 export function ListStatus({ hasCards, onNewCard, onClearQuery }: ListStatusProps) {
   const loadStatus = useCardList((state) => state.loadStatus);
+  const hasUnreadableCards = useCardList((state) => state.unreadableCardIds.length > 0);
   if (loadStatus === 'loading') return <LoadingRows />;
-  if (loadStatus === 'failed') return <LoadFailureMessage />;
+  if (loadStatus === 'failed' || (!hasCards && hasUnreadableCards)) return <LoadFailureMessage />;
   return hasCards ? (
     <CenteredMessage
       icon={MagnifyingGlassIcon}

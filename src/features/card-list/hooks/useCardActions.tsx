@@ -22,7 +22,7 @@ export function useCardActions() {
 
   const openMenu = useCallback(
     (card: Card, anchor: Point) => {
-      haptics.trigger('longPress');
+      haptics.triggerFeedback('longPress');
       Keyboard.dismiss();
       setOverlay({ kind: 'menu', card, anchor });
     },

@@ -62,10 +62,10 @@ test('a second tap during an export starts no second export', async () => {
   expect(services.files.shareTextFile).toHaveBeenCalledTimes(1);
 });
 
-test('the spinner shows until the PDF export ends', async () => {
+test('the spinner shows until the PDF is rendered, not while the sheet is open', async () => {
   const { services } = await renderEditor({ body: 'Text' });
-  services.pdfExporter.exportPdf.mockReturnValue(
-    new Promise((resolve) => setTimeout(resolve, 900)),
+  services.pdfExporter.exportPdf.mockImplementation(
+    (_content, _paperSize, onRendered) => new Promise(() => setTimeout(onRendered, 900)),
   );
   await chooseEditorAction('Export PDF');
   expect(screen.getByText('Preparing PDF…')).toBeOnTheScreen();

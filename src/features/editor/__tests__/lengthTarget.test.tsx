@@ -81,5 +81,5 @@ test('reaching a goal gives haptic feedback once', async () => {
   const { services } = await renderEditor({ target: { kind: 'goal', unit: 'words', amount: 2 } });
   typeText('one two three');
   expect(screen.getByText('Goal reached')).toBeOnTheScreen();
-  expect(services.haptics.trigger.mock.calls).toEqual([['goalReached']]);
+  expect(services.haptics.triggerFeedback.mock.calls).toEqual([['goalReached']]);
 });

@@ -4,6 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import { inputCommands } from '@test/nativeMocks';
 import { advanceTime, renderEditor } from '@test/renderApplication';
 import {
+  chooseEditorAction,
   fillField,
   getButton,
   getCardInput,
@@ -13,8 +14,8 @@ import {
   selectText,
 } from '@test/userActions';
 
-const hidden = { includeHiddenElements: true };
-const getActiveText = () => screen.getByTestId('active-match', hidden).props.children;
+const hiddenElementOptions = { includeHiddenElements: true };
+const getActiveText = () => screen.getByTestId('active-match', hiddenElementOptions).props.children;
 
 async function searchCard(body, query) {
   await renderEditor({ body });
@@ -68,7 +69,7 @@ describe('search', () => {
   test('a tap on a word focuses the input at that word', async () => {
     await searchCard('one cat\nsat here', 'cat');
     await advanceTime(300);
-    await pressElement(screen.getByText('here', hidden));
+    await pressElement(screen.getByText('here', hiddenElementOptions));
     expect(inputCommands.setSelection).toHaveBeenLastCalledWith(12, 12);
     expect(inputCommands.focus).toHaveBeenCalled();
   });
@@ -118,6 +119,13 @@ describe('replace', () => {
     await pressButton('Replace all');
     expect(getCardInput()).toHaveDisplayValue('$& $&');
     expect(screen.getByText('Replaced 2 matches')).toBeOnTheScreen();
+  });
+
+  test('the row closes when Advanced ends the search', async () => {
+    await prepareReplacement('A cat.', 'cat', 'dog');
+    await chooseEditorAction('Advanced');
+    await pressElement(screen.getByTestId('sentence-row'));
+    expect(screen.queryByLabelText('Replace with')).toBeNull();
   });
 
   test('Replace all is one undo step', async () => {

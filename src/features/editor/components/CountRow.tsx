@@ -15,6 +15,7 @@ type CountRowProps = { counts: TextCounts | undefined; isSelection: boolean };
 
 export const CountRow = memo(function CountRow({ counts, isSelection }: CountRowProps) {
   const isCompact = useIsCompactLayout();
+  const labelSeparator = isCompact ? '\n' : ' ';
   return (
     <View style={styles.row}>
       {isSelection && (
@@ -30,7 +31,7 @@ export const CountRow = memo(function CountRow({ counts, isSelection }: CountRow
             </ThemedText>
           )}
           <ThemedText variant="metadata" color="onSurfaceVariant">
-            {label}{' '}
+            {label + labelSeparator}
             <ThemedText variant="count" color={isSelection ? 'onPrimaryContainer' : 'onSurface'}>
               {counts ? formatCount(counts[name]) : '…'}
             </ThemedText>

@@ -59,7 +59,7 @@ export function ReplaceRow() {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   // The field takes the spare width; the buttons stretch only on a line of their own.
-  field: { flexGrow: 100, flexBasis: 130 },
+  field: { flexGrow: 100, flexBasis: 104 },
   buttons: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm },
   button: { flexGrow: 1 },
 });

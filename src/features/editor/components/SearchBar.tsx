@@ -29,13 +29,9 @@ export function SearchBar() {
   const recordSearchFieldFocus = useEditor((state) => state.recordSearchFieldFocus);
   const [isReplaceVisible, setIsReplaceVisible] = useState(false);
   const hasQuery = query !== '';
+  if (!hasQuery && isReplaceVisible) setIsReplaceVisible(false);
 
-  function changeQuery(nextQuery: string) {
-    setQuery(nextQuery);
-    if (nextQuery === '') setIsReplaceVisible(false);
-  }
-
-  useBackInterceptor(hasQuery, () => changeQuery(''));
+  useBackInterceptor(hasQuery, () => setQuery(''));
 
   const replaceToggle = (
     <IconAction
@@ -75,7 +71,7 @@ export function SearchBar() {
           submitBehavior="submit"
           style={styles.field}
           onFocusChange={recordSearchFieldFocus}
-          onChangeText={changeQuery}
+          onChangeText={setQuery}
           onSubmitEditing={() => moveActiveMatch(1)}
         />
         {hasQuery && !isCompact && <MatchArrows />}

@@ -12,7 +12,7 @@ function useGoalHaptic(status: TargetProgress['status'] | undefined): void {
   const previousStatusRef = useRef(status);
   useEffect(() => {
     if (previousStatusRef.current === 'inProgress' && status === 'reached') {
-      haptics.trigger('goalReached');
+      haptics.triggerFeedback('goalReached');
     }
     previousStatusRef.current = status;
   }, [haptics, status]);

@@ -36,9 +36,8 @@ export function useExportActions(title: string) {
     exportTextFile: createAction(exportMessages, (text) => files.shareTextFile(title, text)),
     exportPdf: createAction(exportMessages, (body) => {
       setIsExportingPdf(true);
-      return pdfExporter
-        .exportPdf({ title, body }, paperSize)
-        .finally(() => setIsExportingPdf(false));
+      const hideSpinner = () => setIsExportingPdf(false);
+      return pdfExporter.exportPdf({ title, body }, paperSize, hideSpinner).finally(hideSpinner);
     }),
   };
 }

@@ -7,6 +7,6 @@ export function useLimitFeedback(): () => void {
   const { haptics } = useServices();
   return () => {
     showToast('Card limit reached', 'error');
-    haptics.trigger('limitRefused');
+    haptics.triggerFeedback('limitRefused');
   };
 }

@@ -1,19 +1,20 @@
 import { useState } from 'react';
-import { ActivityIndicator } from 'react-native';
 
-import { GroupedSection, iconSizes, PressableRow, RowLabel, useDesignTheme } from '@/design';
+import { MAX_BACKUP_SIZE_LABEL } from '@/cards';
+import {
+  GroupedSection,
+  iconSizes,
+  PressableRow,
+  ProgressDialog,
+  RowLabel,
+  useDesignTheme,
+} from '@/design';
 import { CaretRightIcon, ClockCounterClockwiseIcon, ExportIcon, FilesIcon } from '@/design/icons';
 import { useServices } from '@/services/ServicesContext';
 import { useStores } from '@/store/StoresContext';
 import { useExclusiveTask } from '@/utilities/useExclusiveTask';
 
-import {
-  backUpCards,
-  importTextFiles,
-  MAX_BACKUP_SIZE_LABEL,
-  restoreBackup,
-  type TransferReport,
-} from '../transfer';
+import { backUpCards, importTextFiles, restoreBackup, type TransferReport } from '../transfer';
 import { TransferReportDialog } from './TransferReportDialog';
 
 const transfers = [
@@ -21,18 +22,21 @@ const transfers = [
     icon: ExportIcon,
     title: 'Back up all cards',
     description: 'One file, saved wherever you choose',
+    progressMessage: 'Backing up…',
     run: backUpCards,
   },
   {
     icon: ClockCounterClockwiseIcon,
     title: 'Restore from backup',
     description: `Adds cards, never overwrites. Up to ${MAX_BACKUP_SIZE_LABEL}`,
+    progressMessage: 'Restoring…',
     run: restoreBackup,
   },
   {
     icon: FilesIcon,
     title: 'Import text files',
     description: 'Each .txt or .md file becomes a card',
+    progressMessage: 'Importing…',
     run: importTextFiles,
   },
 ];
@@ -66,8 +70,6 @@ export function TransferSection() {
             key={transfer.title}
             aria-label={transfer.title}
             accessibilityHint={transfer.description}
-            aria-busy={transfer === pendingTransfer}
-            disabled={pendingTransfer !== undefined}
             onPress={() => startTransfer(transfer)}
           >
             <RowLabel
@@ -75,14 +77,11 @@ export function TransferSection() {
               title={transfer.title}
               description={transfer.description}
             />
-            {transfer === pendingTransfer ? (
-              <ActivityIndicator aria-hidden color={colors.primary} />
-            ) : (
-              <CaretRightIcon size={iconSizes.metadata} color={colors.onSurfaceVariant} />
-            )}
+            <CaretRightIcon size={iconSizes.metadata} color={colors.onSurfaceVariant} />
           </PressableRow>
         ))}
       </GroupedSection>
+      {pendingTransfer && <ProgressDialog message={pendingTransfer.progressMessage} />}
       {report && <TransferReportDialog report={report} onClose={() => setReport(null)} />}
     </>
   );

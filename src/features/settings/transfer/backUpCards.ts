@@ -19,7 +19,8 @@ export async function backUpCards(
   services: Services,
   cardListStore: CardListStore,
 ): Promise<TransferReport | null> {
-  const { loadStatus, cardsById, unreadableCardCount } = cardListStore.getState();
+  const { loadStatus, cardsById, unreadableCardIds } = cardListStore.getState();
+  const unreadableCardCount = unreadableCardIds.length;
   if (loadStatus !== 'loaded') {
     return buildErrorReport(FAILURE_TITLE, CARDS_NOT_LOADED_DETAIL);
   }

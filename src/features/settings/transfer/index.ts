@@ -1,5 +1,3 @@
-export { MAX_BACKUP_SIZE_LABEL } from '@/cards';
-
 export { backUpCards } from './backUpCards';
 export { importTextFiles } from './importTextFiles';
 export { restoreBackup } from './restoreBackup';

@@ -57,7 +57,7 @@ export function RankedRow({ rank, term, maxCount, share, hasWideLabel, onPress }
         </ThemedText>
       </View>
       <View style={styles.label}>
-        <ThemedText numberOfLines={2} style={styles.word}>
+        <ThemedText numberOfLines={4} style={styles.word}>
           {term.word}
         </ThemedText>
         {shareText && (

@@ -99,8 +99,11 @@ describe('picking files', () => {
     );
   });
 
-  it('returns no file on cancel', async () => {
+  it('returns no text file on cancel', async () => {
     expect(await fileService.pickTextFiles()).toEqual([]);
+  });
+
+  it('returns no backup file on cancel', async () => {
     expect(await fileService.pickBackupFile()).toBeUndefined();
   });
 

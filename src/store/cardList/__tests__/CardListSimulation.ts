@@ -3,7 +3,10 @@ import * as fc from 'fast-check';
 import type { Card } from '@/cards';
 import { createUnreliableCardStore } from '@test/fakes/createUnreliableCardStore';
 
-import { createCardListStore, type CardListStore } from '../createCardListStore';
+import { createEditorStore } from '../../editor/createEditorStore';
+import type { EditorState } from '../../editor/editorState';
+import type { CardListStore } from '../cardListState';
+import { createCardListStore } from '../createCardListStore';
 
 /** What the user did to one card, recorded independently of the store. */
 interface CardModel {
@@ -14,6 +17,7 @@ interface CardModel {
   /** The last acknowledged title, then those of the renames in progress. */
   titles: string[];
   pendingDeletionCount: number;
+  editor?: EditorState;
 }
 
 const MAX_CARD_COUNT = 6;
@@ -48,17 +52,17 @@ export class CardListSimulation {
     return randomInteger % limit;
   }
 
-  edit() {
-    this.withRandomCard((cardId, model) => this.setBody(cardId, model, this.createUniqueText()));
+  editCard() {
+    this.withRandomCard((cardId, model) =>
+      this.getEditor(cardId, model).editText(this.createUniqueText()),
+    );
   }
 
-  undo() {
-    this.withRandomCard((cardId, model) => {
-      this.setBody(cardId, model, model.bodies[this.getRandomInteger(model.bodies.length)] ?? '');
-    });
+  undoEdit() {
+    this.withRandomCard((cardId, model) => this.getEditor(cardId, model).undoEdit());
   }
 
-  rename() {
+  renameCard() {
     this.withRandomCard((cardId, model) => {
       const title = this.createUniqueText();
       model.titles.push(title);
@@ -75,13 +79,13 @@ export class CardListSimulation {
     });
   }
 
-  create() {
+  createCard() {
     if (this.models.size < MAX_CARD_COUNT) {
       this.trackNewCard(this.store.getState().createCard(this.createUniqueText()));
     }
   }
 
-  duplicate() {
+  duplicateCard() {
     if (this.models.size < MAX_CARD_COUNT) {
       this.withRandomCard((cardId) =>
         this.trackNewCard(this.store.getState().duplicateCard(cardId)),
@@ -89,7 +93,7 @@ export class CardListSimulation {
     }
   }
 
-  delete() {
+  deleteCard() {
     this.withRandomCard((cardId, model) => {
       model.pendingDeletionCount += 1;
       this.store
@@ -110,7 +114,7 @@ export class CardListSimulation {
   }
 
   /** If the save ends with no failure reported, everything typed before it must be stored. */
-  background() {
+  enterBackground() {
     const typedBodies = Array.from(this.models, ([cardId, model]) => ({
       cardId,
       model,
@@ -133,7 +137,7 @@ export class CardListSimulation {
   }
 
   /** Ends the process at an arbitrary moment, then loads from storage until that succeeds. */
-  async restart() {
+  async restartApplication() {
     jest.clearAllTimers();
     this.store = this.createStore();
     while (this.store.getState().loadStatus !== 'loaded') {
@@ -206,9 +210,16 @@ export class CardListSimulation {
     }
   }
 
-  private setBody(cardId: string, model: CardModel, body: string) {
-    model.bodies.push(body);
-    this.store.getState().updateCardBody(cardId, body);
+  private getEditor(cardId: string, model: CardModel): EditorState {
+    model.editor ??= createEditorStore({
+      cardId,
+      text: model.bodies.at(-1) ?? '',
+      onTextChange: (body) => {
+        model.bodies.push(body);
+        this.store.getState().updateCardBody(cardId, body);
+      },
+    }).getState();
+    return model.editor;
   }
 
   private trackNewCard(creation: Promise<Card>) {

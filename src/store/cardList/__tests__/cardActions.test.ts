@@ -3,7 +3,8 @@ import { buildCard } from '@test/factories';
 import { createFakeServices } from '@test/fakes/createFakeServices';
 import { createLoadedCardList } from '@test/fakes/createLoadedCardList';
 
-import { createCardListStore, type CardListState } from '../createCardListStore';
+import type { CardListState } from '../cardListState';
+import { createCardListStore } from '../createCardListStore';
 
 const card = buildCard({ body: 'Draft' });
 const target: LengthTarget = { kind: 'limit', unit: 'words', amount: 650 };

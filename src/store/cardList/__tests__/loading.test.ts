@@ -17,11 +17,11 @@ describe('loading cards', () => {
     expect(store.getState()).toMatchObject({
       loadStatus: 'loaded',
       cardsById: new Map([[card.id, card]]),
-      unreadableCardCount: 1,
+      unreadableCardIds: ['corrupt'],
     });
   });
 
-  it('reports a storage failure and recovers on the next attempt', async () => {
+  it('recovers from a storage failure on the next attempt', async () => {
     const services = createFakeServices([card]);
     const store = createCardListStore(services);
 

@@ -6,9 +6,18 @@ const MAX_PAUSE_MS = 800;
 
 /** Repeated entries make an operation more frequent. */
 const OPERATIONS = [
-  ...(['edit', 'edit', 'edit', 'edit', 'edit', 'edit', 'undo', 'undo'] as const),
-  ...(['rename', 'rename', 'background', 'background'] as const),
-  ...(['create', 'duplicate', 'delete', 'restart'] as const),
+  ...([
+    'editCard',
+    'editCard',
+    'editCard',
+    'editCard',
+    'editCard',
+    'editCard',
+    'undoEdit',
+    'undoEdit',
+  ] as const),
+  ...(['renameCard', 'renameCard', 'enterBackground', 'enterBackground'] as const),
+  ...(['createCard', 'duplicateCard', 'deleteCard', 'restartApplication'] as const),
 ];
 
 jest.setTimeout(180_000);
@@ -18,10 +27,10 @@ afterEach(() => jest.useRealTimers());
 describe('random operations on storage that delays and fails', () => {
   it('lose no completed save and restore no deleted card', async () => {
     const simulation = new CardListSimulation(SEED);
-    await simulation.restart();
+    await simulation.restartApplication();
 
     for (let index = 0; index < OPERATION_COUNT; index += 1) {
-      await simulation[OPERATIONS[simulation.getRandomInteger(OPERATIONS.length)] ?? 'edit']();
+      await simulation[OPERATIONS[simulation.getRandomInteger(OPERATIONS.length)] ?? 'editCard']();
       await jest.advanceTimersByTimeAsync(simulation.getRandomInteger(MAX_PAUSE_MS));
       expect(simulation.violations).toEqual([]);
       simulation.verifyMemory();

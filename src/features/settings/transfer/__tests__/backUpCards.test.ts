@@ -13,10 +13,17 @@ function parseSharedBackup(services: FakeServices) {
 }
 
 describe('backUpCards', () => {
-  it('shares a dated file and has nothing to report', async () => {
+  it('has nothing to report after a complete backup', async () => {
     const { services, store } = await createLoadedCardList([card]);
 
     expect(await backUpCards(services, store)).toBeNull();
+  });
+
+  it('names the file after the date', async () => {
+    const { services, store } = await createLoadedCardList([card]);
+
+    await backUpCards(services, store);
+
     expect(services.files.shareBackupFile.mock.lastCall?.[0]).toMatch(
       /^Inktally backup \d{4}-\d\d-\d\d \d\d\.\d\d\.json$/,
     );

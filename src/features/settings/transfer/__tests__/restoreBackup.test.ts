@@ -99,7 +99,7 @@ describe('restoreBackup', () => {
     });
   });
 
-  it('reports a card that could not be saved, and adds it on the next attempt', async () => {
+  it('reports a card that could not be saved', async () => {
     const { services, restore } = await setUpRestore(buildBackupFile([card, buildCard()]));
     services.cardStore.save.mockRejectedValueOnce(new Error('Disk full'));
 
@@ -107,6 +107,13 @@ describe('restoreBackup', () => {
       tone: 'warning',
       details: expect.arrayContaining([expect.stringContaining("1 card couldn't be saved.")]),
     });
+  });
+
+  it('adds a card that could not be saved on the next attempt', async () => {
+    const { services, restore } = await setUpRestore(buildBackupFile([card, buildCard()]));
+    services.cardStore.save.mockRejectedValueOnce(new Error('Disk full'));
+    await restore();
+
     expect(await restore()).toMatchObject({ tone: 'success', title: '1 card restored' });
   });
 

@@ -5,13 +5,13 @@ import {
   type Settings,
 } from '@/cards';
 
-import type { SettingsStore } from '..';
+import type { SettingsStorage } from '..';
 import { createTaskQueue } from '../createTaskQueue';
 import type { KeyValueStorage } from './keyValueStorage';
 
 const SETTINGS_KEY = 'settings';
 
-export function createKeyValueSettingsStore(storage: KeyValueStorage): SettingsStore {
+export function createKeyValueSettingsStorage(storage: KeyValueStorage): SettingsStorage {
   const enqueueTask = createTaskQueue();
 
   async function readSettings(): Promise<Settings> {
