@@ -66,7 +66,12 @@ export function ChoiceChips<Value extends string>({
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
-  target: { minHeight: MIN_TOUCH_TARGET_SIZE, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minHeight: MIN_TOUCH_TARGET_SIZE,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+  },
   chip: {
     paddingHorizontal: spacing.lg - 1,
     paddingVertical: 6,

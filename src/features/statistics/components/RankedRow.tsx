@@ -14,6 +14,8 @@ import { formatCount, formatQuantity } from '@/utilities/formatCount';
 
 const RANK_SIZE = 26;
 const DIGIT_WIDTH = 9.5;
+// At a larger scale the word needs the bar's width.
+const MAX_FONT_SCALE_WITH_BAR = 1.4;
 
 function formatShare(share: number): string {
   return share < 0.001 ? '<0.1%' : `${(share * 100).toFixed(1)}%`;
@@ -66,11 +68,13 @@ export function RankedRow({ rank, term, maxCount, share, hasWideLabel, onPress }
           </ThemedText>
         )}
       </View>
-      <ProgressTrack
-        fraction={term.count / maxCount}
-        height={8}
-        style={{ width: hasWideLabel || isCompact ? '20%' : '38%' }}
-      />
+      {fontScale <= MAX_FONT_SCALE_WITH_BAR && (
+        <ProgressTrack
+          fraction={term.count / maxCount}
+          height={8}
+          style={{ width: hasWideLabel || isCompact ? '20%' : '38%' }}
+        />
+      )}
       <ThemedText variant="count" style={[styles.count, { minWidth: countWidth }]}>
         {formatCount(term.count)}
       </ThemedText>
