@@ -9,6 +9,7 @@ import { BareTextInput } from './BareTextInput';
 import { loadFonts } from './loadFonts';
 import { previewServices } from './services/previewServices';
 import { browserUserInterface } from './userInterface/browserUserInterface';
+import { suppressRetargetedClicks } from './userInterface/suppressRetargetedClicks';
 import { withSampleCards } from './withSampleCards';
 
 const options = new URLSearchParams(window.location.search);
@@ -21,6 +22,7 @@ const services = {
 };
 
 loadFonts();
+suppressRetargetedClicks();
 registerRootComponent(() =>
   options.has('baseline') ? <BareTextInput /> : <ApplicationRoot services={services} />,
 );

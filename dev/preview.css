@@ -20,6 +20,15 @@ textarea,
   unicode-bidi: plaintext;
 }
 
+/*
+ * A native stack keeps the layout of a covered screen. The web stack sets `display: none`, in which
+ * FlashList measures every row as empty and then renders all of them.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* With a mouse, the app is shown in a phone-sized column. */
 @media (pointer: fine) and (min-width: 600px) {
   #root {

@@ -1,3 +1,4 @@
+import { buildCard } from '../test/factories';
 import {
   chooseChip,
   chooseEditorAction,
@@ -58,6 +59,31 @@ test('a card is duplicated, renamed and deleted from its long-press menu', async
   await getButton(page, 'Delete').click();
   await page.reload();
   await expect(page.getByTestId('card-row')).toHaveText([/^Second draft/]);
+});
+
+test('the menu of a long touch stays open after the release', async ({ page, context }) => {
+  await startWithCards(page, [essayCard]);
+  const { x, y } = await page.getByTestId('card-row').boundingBox();
+  const session = await context.newCDPSession(page);
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: [{ x: x + 50, y: y + 50 }],
+  });
+  await page.getByRole('menu').waitFor();
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await page.waitForTimeout(500);
+  await expect(page.getByRole('menu')).toBeVisible();
+});
+
+test('a long list stays virtualized after a card has been open', async ({ page }) => {
+  await startWithCards(
+    page,
+    Array.from({ length: 200 }, () => buildCard()),
+  );
+  await page.getByTestId('card-row').first().click();
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, 'Add card')).toBeVisible();
+  expect(await page.getByTestId('card-row').count()).toBeLessThan(30);
 });
 
 test('an essay is cut down to its limit', async ({ page }) => {
