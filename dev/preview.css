@@ -14,6 +14,11 @@ textarea,
   background: #4361ee4d;
 }
 
+/* A textarea has one text colour, which must stay legible over the active match. */
+#input-highlights [data-testid='active-match'] {
+  opacity: 0.45;
+}
+
 /* Each paragraph takes its own direction, as in a native text view. */
 textarea,
 [dir='auto'] {
@@ -31,9 +36,10 @@ textarea,
 
 /* With a mouse, the app is shown in a phone-sized column. */
 @media (pointer: fine) and (min-width: 600px) {
-  #root {
-    flex: none;
+  #screens {
+    align-self: center;
     width: 390px;
-    border-right: 1px solid #8884;
+    overflow: hidden;
+    box-shadow: 0 0 0 1px #8884;
   }
 }

@@ -17,7 +17,7 @@ export const inputCommands = { setSelection: jest.fn(), focus: jest.fn() };
 export function installNativeMocks() {
   // jest-expo mocks TextInput without setSelection, and View without getBoundingClientRect.
   Object.assign(TextInput.prototype, inputCommands);
-  View.prototype.getBoundingClientRect = () => ({ height: 27 });
+  View.prototype.getBoundingClientRect = () => ({ right: 390, bottom: 52, height: 27 });
   jest.spyOn(BackHandler, 'addEventListener').mockImplementation(createSubscriber(backHandlers));
   jest.spyOn(AppState, 'addEventListener').mockImplementation(createSubscriber(appStateListeners));
 }

@@ -54,7 +54,7 @@ export function BrowserCardTextInput({
   return (
     <View style={styles.container}>
       {highlights && (
-        <View ref={copyRef} aria-hidden style={styles.copy}>
+        <View ref={copyRef} id="input-highlights" aria-hidden style={styles.copy}>
           <HighlightedCopy text={text} highlights={highlights} style={style} />
         </View>
       )}

@@ -24,7 +24,7 @@ const backgroundsByTextRole = {
   inverseOnSurface: ['inverseSurface'],
   onPrimary: ['primary'],
   onPrimaryContainer: ['primaryContainer', 'background', 'surface', 'errorContainer'],
-  onErrorContainer: ['errorContainer', 'surface'],
+  onErrorContainer: ['errorContainer', 'surface', 'surfaceVariant'],
   onWarningContainer: ['warningContainer', 'background'],
   onSuccessContainer: ['successContainer', 'background'],
   onActiveMatch: ['activeMatch'],

@@ -17,6 +17,7 @@ export function OverlayProvider({ children }: { children: ReactNode }) {
   return (
     <OverlayContext value={registerOverlay}>
       <View
+        id="screens"
         collapsable={false}
         accessibilityElementsHidden={isCovered}
         importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}

@@ -2,7 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Menu } from 'react-native-paper';
 
 import type { Icon } from '../icons';
-import { iconSizes, MAX_COLUMN_WIDTH, radii, spacing, typography, useDesignTheme } from '../theme';
+import { iconSizes, radii, spacing, typography, useDesignTheme } from '../theme';
 import { useOverlayRegistration } from './OverlayProvider';
 
 const MENU_WIDTH = 208;
@@ -12,26 +12,28 @@ export type Point = { x: number; y: number };
 export type MenuItem = { label: string; icon: Icon; isDestructive?: boolean; onPress: () => void };
 
 export type PopupMenuProps = {
-  /** Window coordinates of the menu's top left corner. The menu shifts to stay on screen. */
+  /** Window coordinates of one of the menu's top corners. The menu shifts to stay on screen. */
   anchor: Point;
+  alignment?: 'start' | 'end';
   items: MenuItem[];
   onDismiss: () => void;
 };
 
 /** An open menu. Mount it only while it is shown: Paper ignores a reopening within 250 ms. */
-export function PopupMenu({ anchor, items, onDismiss }: PopupMenuProps) {
+export function PopupMenu({ anchor, alignment = 'start', items, onDismiss }: PopupMenuProps) {
   const { colors, shadows } = useDesignTheme();
   const { width, fontScale } = useWindowDimensions();
   useOverlayRegistration();
 
   // Paper flips a menu that overflows on the right, even if it then overflows on the left.
   const menuWidth = Math.min(MENU_WIDTH * Math.max(fontScale, 1), width - 2 * spacing.md);
-  const maxX = Math.min(width, (width + MAX_COLUMN_WIDTH) / 2) - menuWidth - spacing.md;
+  const preferredX = alignment === 'start' ? anchor.x : anchor.x - menuWidth;
+  const x = Math.min(preferredX, width - menuWidth - spacing.md);
 
   return (
     <Menu
       visible
-      anchor={{ x: Math.min(anchor.x, maxX), y: anchor.y }}
+      anchor={{ x, y: anchor.y }}
       // The app is edge-to-edge, so window coordinates already include the status bar.
       statusBarHeight={0}
       mode="flat"

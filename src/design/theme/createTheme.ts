@@ -20,7 +20,8 @@ export function createTheme(isDark: boolean, isMotionReduced: boolean): Theme {
       surfaceDisabled: colors.surfaceVariant,
       elevation: {
         level0: 'transparent',
-        level1: colors.surface,
+        // Menus use this level. In the dark theme no shadow lifts them off a card.
+        level1: isDark ? colors.surfaceVariant : colors.surface,
         level2: colors.surface,
         level3: colors.surface,
         level4: colors.surface,

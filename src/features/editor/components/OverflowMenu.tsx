@@ -1,8 +1,7 @@
-import { useState } from 'react';
-import { Keyboard, useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRef, useState } from 'react';
+import { Keyboard, View } from 'react-native';
 
-import { HEADER_HEIGHT, IconAction, ProgressDialog, type MenuItem } from '@/design';
+import { IconAction, ProgressDialog, type MenuItem, type Point } from '@/design';
 import {
   ChartBarIcon,
   CopyIcon,
@@ -19,47 +18,47 @@ import { useExportActions } from '../hooks/useExportActions';
 import { TargetDialog } from './TargetDialog';
 
 export function OverflowMenu({ cardId, title }: { cardId: string; title: string }) {
-  const [overlay, setOverlay] = useState<'menu' | 'target'>();
+  const buttonRef = useRef<View>(null);
+  const [menuAnchor, setMenuAnchor] = useState<Point>();
+  const [isEditingTarget, setIsEditingTarget] = useState(false);
   const actions = useExportActions(title);
-  const { width } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
 
   const items: MenuItem[] = [
     { label: 'Copy', icon: CopyIcon, onPress: actions.copyText },
     { label: 'Share', icon: ExportIcon, onPress: actions.shareText },
     { label: 'Export PDF', icon: FilePdfIcon, onPress: actions.exportPdf },
     { label: 'Export text file', icon: FileTextIcon, onPress: actions.exportTextFile },
-    { label: 'Length target', icon: TargetIcon, onPress: () => setOverlay('target') },
+    { label: 'Length target', icon: TargetIcon, onPress: () => setIsEditingTarget(true) },
     { label: 'Advanced', icon: ChartBarIcon, onPress: () => openStatistics(cardId) },
   ];
 
   function openMenu() {
     // On a small phone the keyboard would cover the last items.
     Keyboard.dismiss();
-    setOverlay('menu');
-  }
-
-  function closeOverlay() {
-    setOverlay(undefined);
+    const bounds = buttonRef.current?.getBoundingClientRect();
+    if (bounds) setMenuAnchor({ x: bounds.right, y: bounds.bottom });
   }
 
   return (
     <>
-      <IconAction
-        icon={DotsThreeVerticalIcon}
-        label="More options"
-        weight="bold"
-        aria-expanded={overlay === 'menu'}
-        onPress={openMenu}
-      />
-      {overlay === 'menu' && (
+      <View ref={buttonRef} collapsable={false}>
+        <IconAction
+          icon={DotsThreeVerticalIcon}
+          label="More options"
+          weight="bold"
+          aria-expanded={menuAnchor !== undefined}
+          onPress={openMenu}
+        />
+      </View>
+      {menuAnchor && (
         <ActionMenu
-          anchor={{ x: width, y: insets.top + HEADER_HEIGHT }}
+          anchor={menuAnchor}
+          alignment="end"
           items={items}
-          onDismiss={closeOverlay}
+          onDismiss={() => setMenuAnchor(undefined)}
         />
       )}
-      {overlay === 'target' && <TargetDialog onClose={closeOverlay} />}
+      {isEditingTarget && <TargetDialog onClose={() => setIsEditingTarget(false)} />}
       {actions.isExportingPdf && <ProgressDialog message="Preparing PDF…" />}
     </>
   );
