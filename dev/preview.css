@@ -16,7 +16,8 @@ textarea,
 
 /* A textarea has one text colour, which must stay legible over the active match. */
 #input-highlights [data-testid='active-match'] {
-  opacity: 0.45;
+  background-color: #ffb83073;
+  color: transparent;
 }
 
 /* Each paragraph takes its own direction, as in a native text view. */

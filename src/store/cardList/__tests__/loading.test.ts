@@ -6,6 +6,9 @@ import { createCardListStore } from '../createCardListStore';
 
 const card = buildCard({ body: 'Draft' });
 
+// An edit starts the autosave timer, which must not outlive the test.
+beforeEach(() => jest.useFakeTimers());
+
 describe('loading cards', () => {
   it('loads readable cards and counts the others', async () => {
     const services = createFakeServices([card]);

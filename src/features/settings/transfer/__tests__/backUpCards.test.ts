@@ -12,6 +12,9 @@ function parseSharedBackup(services: FakeServices) {
   return parseBackup(services.files.shareBackupFile.mock.lastCall?.[1] ?? new Uint8Array());
 }
 
+// An edit starts the autosave timer, which must not outlive the test.
+beforeEach(() => jest.useFakeTimers());
+
 describe('backUpCards', () => {
   it('has nothing to report after a complete backup', async () => {
     const { services, store } = await createLoadedCardList([card]);
