@@ -1,5 +1,5 @@
 export { ActionButton } from './components/ActionButton';
-export { CenteredMessage, type CenteredMessageProps } from './components/CenteredMessage';
+export { CenteredMessage } from './components/CenteredMessage';
 export { ChoiceChips, type Choice } from './components/ChoiceChips';
 export { FormField } from './components/FormField';
 export { GroupedSection } from './components/GroupedSection';

@@ -1,10 +1,8 @@
-import { useState } from 'react';
-
 import { MAX_TITLE_LENGTH, titleSchema } from '@/cards';
 import { DialogButtonRow, DialogFrame, FormField, ThemedText } from '@/design';
 import { countGraphemes } from '@/text';
 
-import { useFormSubmission } from './useFormSubmission';
+import { useDialogForm } from './useDialogForm';
 
 type TitleDialogProps = {
   heading: string;
@@ -23,8 +21,7 @@ export function TitleDialog(props: TitleDialogProps) {
 }
 
 function TitleForm({ heading, initialTitle, failureMessage, onSave, onClose }: TitleDialogProps) {
-  const [input, setInput] = useState(initialTitle);
-  const { errorMessage, setErrorMessage, submitForm } = useFormSubmission(onClose);
+  const { input, changeInput, errorMessage, submitForm } = useDialogForm(initialTitle, onClose);
   const parsedTitle = titleSchema.safeParse(input);
   const titleLength = countGraphemes(input.trim());
   const validationMessage = titleLength > 0 ? parsedTitle.error?.issues[0]?.message : undefined;
@@ -47,10 +44,7 @@ function TitleForm({ heading, initialTitle, failureMessage, onSave, onClose }: T
         autoComplete="off"
         enterKeyHint="done"
         submitBehavior="submit"
-        onChangeText={(nextInput) => {
-          setInput(nextInput);
-          setErrorMessage(undefined);
-        }}
+        onChangeText={changeInput}
         onSubmitEditing={saveTitle}
       />
       <DialogButtonRow

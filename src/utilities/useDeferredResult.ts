@@ -1,20 +1,26 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 /**
- * Calls the memoized function `compute` after `delayMs`, so that the current render paints first.
- * Returns undefined until the result of the current `compute` is available.
+ * The result of the memoized function `compute`. While `isDeferred`, it runs after `delayMs`, so
+ * that the current render paints first, and the result is undefined until then.
  */
 export function useDeferredResult<Result>(
   compute: (() => Result) | undefined,
   delayMs: number,
+  isDeferred = true,
 ): Result | undefined {
+  const immediateResult = useMemo(
+    () => (isDeferred ? undefined : compute?.()),
+    [compute, isDeferred],
+  );
   const [entry, setEntry] = useState<{ compute: () => Result; result: Result }>();
 
   useEffect(() => {
-    if (!compute) return;
+    if (!compute || !isDeferred) return;
     const timer = setTimeout(() => setEntry({ compute, result: compute() }), delayMs);
     return () => clearTimeout(timer);
-  }, [compute, delayMs]);
+  }, [compute, delayMs, isDeferred]);
 
+  if (!isDeferred) return immediateResult;
   return entry?.compute === compute ? entry?.result : undefined;
 }

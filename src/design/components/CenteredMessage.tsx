@@ -6,7 +6,7 @@ import { ActionButton } from './ActionButton';
 import { IconTile } from './IconTile';
 import { ThemedText } from './ThemedText';
 
-export type CenteredMessageProps = {
+type CenteredMessageProps = {
   icon: Icon;
   tone?: Tone;
   title: string;

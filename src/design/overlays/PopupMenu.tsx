@@ -1,4 +1,5 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Menu } from 'react-native-paper';
 
 import type { Icon } from '../icons';
@@ -24,6 +25,8 @@ export function PopupMenu({ anchor, alignment = 'start', items, onDismiss }: Pop
   const { colors, shadows } = useDesignTheme();
   const { width, fontScale } = useWindowDimensions();
   useOverlayRegistration();
+  // On a small phone the keyboard would cover the last items.
+  useEffect(() => Keyboard.dismiss(), []);
 
   // Paper flips a menu that overflows on the right, even if it then overflows on the left.
   const menuWidth = Math.min(MENU_WIDTH * Math.max(fontScale, 1), width - 2 * spacing.md);

@@ -17,14 +17,11 @@ export function useCardCounts(cardId: string, text: string): TextCounts | undefi
 
   // Each `text` is counted once, so a row that still holds an old text cannot rewind the counter.
   const countText = useCallback(() => counter.countText(text), [counter, text]);
-  const immediateCounts = useMemo(() => {
-    const isCounted = counter.getLastResult()?.text === text;
-    return isCounted || text.length <= MAX_SYNCHRONOUS_TEXT_LENGTH ? countText() : undefined;
-  }, [counter, countText, text]);
-  const deferredCounts = useDeferredResult(
-    immediateCounts ? undefined : countText,
-    COUNT_DEBOUNCE_MS,
+  const isDeferred = useMemo(
+    () => text.length > MAX_SYNCHRONOUS_TEXT_LENGTH && counter.getLastResult()?.text !== text,
+    [counter, text],
   );
+  const counts = useDeferredResult(countText, COUNT_DEBOUNCE_MS, isDeferred);
 
-  return immediateCounts ?? deferredCounts ?? counter.getLastResult()?.counts;
+  return counts ?? counter.getLastResult()?.counts;
 }

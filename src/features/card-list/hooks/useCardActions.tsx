@@ -1,5 +1,4 @@
 import { useCallback, useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 
 import type { Card } from '@/cards';
 import { useShowToast, type Point } from '@/design';
@@ -23,7 +22,6 @@ export function useCardActions() {
   const openMenu = useCallback(
     (card: Card, anchor: Point) => {
       haptics.triggerFeedback('longPress');
-      Keyboard.dismiss();
       setOverlay({ kind: 'menu', card, anchor });
     },
     [haptics],

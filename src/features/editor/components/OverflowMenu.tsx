@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { IconAction, ProgressDialog, type MenuItem, type Point } from '@/design';
 import {
@@ -33,8 +33,6 @@ export function OverflowMenu({ cardId, title }: { cardId: string; title: string 
   ];
 
   function openMenu() {
-    // On a small phone the keyboard would cover the last items.
-    Keyboard.dismiss();
     const bounds = buttonRef.current?.getBoundingClientRect();
     if (bounds) setMenuAnchor({ x: bounds.right, y: bounds.bottom });
   }

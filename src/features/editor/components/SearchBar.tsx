@@ -2,14 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import {
-  IconAction,
-  iconSizes,
-  SearchField,
-  spacing,
-  useDesignTheme,
-  useIsCompactLayout,
-} from '@/design';
+import { IconAction, SearchField, spacing, useDesignTheme, useIsCompactLayout } from '@/design';
 import { SwapIcon } from '@/design/icons';
 import { useBackInterceptor } from '@/shared/useBackInterceptor';
 import { useEditor } from '@/store/editor/EditorStoreContext';
@@ -38,7 +31,6 @@ export function SearchBar() {
       icon={SwapIcon}
       label="Show replace"
       color="onPrimaryContainer"
-      size={iconSizes.action}
       weight={isReplaceVisible ? 'fill' : 'regular'}
       aria-expanded={isReplaceVisible}
       onPress={() => setIsReplaceVisible(!isReplaceVisible)}

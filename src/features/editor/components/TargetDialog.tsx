@@ -11,7 +11,7 @@ import {
   ThemedText,
   type Choice,
 } from '@/design';
-import { useFormSubmission } from '@/shared/useFormSubmission';
+import { useDialogForm } from '@/shared/useDialogForm';
 import { useEditor } from '@/store/editor/EditorStoreContext';
 import { useCardList } from '@/store/StoresContext';
 import { formatCount } from '@/utilities/formatCount';
@@ -53,8 +53,11 @@ type TargetFormProps = {
 function TargetForm({ currentTarget, onSave, onClose }: TargetFormProps) {
   const [kind, setKind] = useState(currentTarget?.kind ?? 'goal');
   const [unit, setUnit] = useState(currentTarget?.unit ?? 'words');
-  const [input, setInput] = useState(currentTarget ? formatCount(currentTarget.amount) : '');
-  const { errorMessage, setErrorMessage, submitForm } = useFormSubmission(onClose);
+  const initialInput = currentTarget ? formatCount(currentTarget.amount) : '';
+  const { input, changeInput, errorMessage, setErrorMessage, submitForm } = useDialogForm(
+    initialInput,
+    onClose,
+  );
 
   function submitTarget(target: LengthTarget | undefined) {
     submitForm(() => onSave(target), "Couldn't save the target, try again");
@@ -85,10 +88,7 @@ function TargetForm({ currentTarget, onSave, onClose }: TargetFormProps) {
         inputMode="numeric"
         enterKeyHint="done"
         submitBehavior="submit"
-        onChangeText={(nextInput) => {
-          setInput(nextInput);
-          setErrorMessage(undefined);
-        }}
+        onChangeText={changeInput}
         onSubmitEditing={saveInput}
       />
       <DialogButtonRow confirmLabel="Save" onConfirm={saveInput} onCancel={onClose} />

@@ -15,10 +15,5 @@ export function useTextAnalysis<Result>(
 ): Result | undefined {
   const isDeferred = text.length > MAX_SYNCHRONOUS_TEXT_LENGTH;
   const compute = useMemo(() => analyze && (() => analyze(text)), [analyze, text]);
-  const immediateResult = useMemo(
-    () => (isDeferred ? undefined : compute?.()),
-    [compute, isDeferred],
-  );
-  const deferredResult = useDeferredResult(isDeferred ? compute : undefined, ANALYSIS_DELAY_MS);
-  return isDeferred ? deferredResult : immediateResult;
+  return useDeferredResult(compute, ANALYSIS_DELAY_MS, isDeferred);
 }
